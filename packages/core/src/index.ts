@@ -1,0 +1,3 @@
+export * from './bands';
+export * from './illustrations';
+export * from './moneyPieces';
