@@ -1,2 +1,4 @@
+export * from './catalog';
+export * from './growth';
 export * from './pictures';
 export * from './types';

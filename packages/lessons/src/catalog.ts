@@ -1,0 +1,11 @@
+import { SAVING_LESSONS } from './content/saving';
+import type { Lesson } from './types';
+
+/** Every lesson, topic by topic. Within a topic and band they are in teaching order. */
+export const LESSONS: readonly Lesson[] = [...SAVING_LESSONS];
+
+const BY_ID = new Map(LESSONS.map((lesson) => [lesson.id, lesson]));
+
+export function lessonById(id: string): Lesson | undefined {
+  return BY_ID.get(id);
+}
