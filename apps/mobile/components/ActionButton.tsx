@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { tint } from '@/constants/colors';
+import { radius, size, space } from '@/constants/layout';
+import { pageColumn, useBottomClearance } from '@/hooks/useContentInsets';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { Touchable } from './Touchable';
+
+type Props = { label: string; onPress: () => void; icon?: LucideIcon };
+
+export function ActionButton({ label, onPress, icon: Icon = Plus }: Props): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const bottom = useBottomClearance() + space.lg;
+  return (
+    <View style={[styles.dock, { bottom }]}>
+      <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+        <Icon size={26} strokeWidth={2.6} color={colors.onAccent} />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  dock: { ...pageColumn, position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
+  button: {
+    width: size.actionButton,
+    height: size.actionButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.green,
+    boxShadow: `0 4px 20px ${tint(colors.green, 0.35)}`,
+  },
+}));

@@ -1,0 +1,104 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space } from '@/constants/layout';
+import { themedStyles } from '@/hooks/useTheme';
+import { Button } from './Button';
+import { IconWell } from './IconWell';
+import { Overlay } from './Overlay';
+import { Rise } from './Rise';
+import { Text } from './Text';
+
+type Props = {
+  visible: boolean;
+  title: string;
+  message?: string;
+  icon?: LucideIcon;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  loading?: boolean;
+  confirmDisabled?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+};
+
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  icon = CircleQuestionMark,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  danger,
+  loading,
+  confirmDisabled,
+  onConfirm,
+  onCancel,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay visible={visible} label={title} onClose={onCancel}>
+      <View style={[styles.stage, { marginTop: top, marginBottom: bottom }]}>
+        <Rise onAccessibilityEscape={onCancel} style={styles.dialog}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            <View style={styles.question}>
+              <IconWell icon={icon} tone={danger ? 'red' : 'green'} size={size.touch} />
+              <Text heading variant="section" center>
+                {title}
+              </Text>
+              {!!message && (
+                <Text tone="secondary" center>
+                  {message}
+                </Text>
+              )}
+            </View>
+            {children}
+            <View style={styles.buttons}>
+              <Button
+                label={confirmLabel}
+                variant={danger ? 'danger' : 'primary'}
+                loading={loading}
+                disabled={confirmDisabled}
+                onPress={onConfirm}
+              />
+              <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+            </View>
+          </ScrollView>
+        </Rise>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.gutter,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.dialog,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.controlOutline,
+    backgroundColor: colors.card,
+    boxShadow: `0 12px 40px ${colors.shadow}`,
+  },
+  content: { gap: space.lg, padding: space.card },
+  question: { alignItems: 'center', gap: space.sm },
+  buttons: { gap: space.sm },
+}));

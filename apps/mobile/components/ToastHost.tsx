@@ -1,0 +1,83 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space } from '@/constants/layout';
+import { pageColumn } from '@/hooks/useContentInsets';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { addToastHost, toast, type Toast } from '@/lib/toast';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Rise } from './Rise';
+import { Text } from './Text';
+
+const LOOKS = {
+  info: { Icon: Info, tone: 'text' },
+  success: { Icon: CircleCheck, tone: 'green' },
+  danger: { Icon: CircleAlert, tone: 'red' },
+} as const;
+
+/** `top` is the distance below the status bar. */
+export function ToastHost({ top }: { top: number }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <FlashMessage
+      ref={addToastHost}
+      canRegisterAsDefault={false}
+      position={{ top: insets.top + top }}
+      animated={false}
+      hideOnPress={false}
+      MessageComponent={ToastCard}
+    />
+  );
+}
+
+function ToastCard({ message }: MessageComponentProps): ReactElement {
+  const { message: text, type, action } = message as Toast;
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { Icon, tone } = LOOKS[type];
+  return (
+    <View style={styles.column}>
+      <Rise key={text} style={styles.toast}>
+        <Icon size={size.icon} color={colors[tone]} />
+        <Text role="alert" variant="rowTitle" style={styles.text}>
+          {text}
+        </Text>
+        {action && (
+          <Button
+            variant="quiet"
+            label={action.label}
+            style={styles.action}
+            onPress={() => {
+              toast.hide();
+              action.onPress();
+            }}
+          />
+        )}
+        <IconButton plain icon={X} tone="secondary" label="Dismiss" onPress={toast.hide} />
+      </Rise>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  column: { ...pageColumn, pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.controlOutline,
+    backgroundColor: colors.raised,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
+  text: { flex: 1, marginLeft: space.md, paddingVertical: space.sm },
+  action: { maxWidth: '40%', paddingHorizontal: space.sm },
+}));
