@@ -1,0 +1,2 @@
+export * from './goalProgress';
+export * from './types';
