@@ -1,0 +1,28 @@
+import { afterAll, expect, test } from 'vitest';
+
+import { buildWorld, CALLERS, REFUSALS } from '../testing/accessRow';
+import { startTestApi } from '../testing/testApi';
+
+const rows = Object.values(
+  import.meta.glob('../*/accessRows.ts', { eager: true, import: 'rows' }),
+).flat();
+const api = await startTestApi();
+afterAll(api.stop);
+
+test('every route has a row', () => {
+  expect([...new Set(rows.map((row) => row.route))].sort()).toEqual([...api.routes].sort());
+});
+
+test.each(rows.map((row) => [row.route, row]))('%s', async (route, row) => {
+  const [method, path] = route.split(' ');
+  const answers = {};
+  for (const kind of CALLERS) {
+    const world = await buildWorld(api);
+    const { url = path, body, headers } = (await row.request?.(world)) ?? {};
+    const client = kind === 'nobody' ? api.nobody : world[kind];
+    answers[kind] = (await client[method.toLowerCase()](url, body, { headers })).status;
+    // Wrong codes of one caller must not throttle the next.
+    await api.ctx.db.write((tx) => tx.deleteFrom('attempts').execute());
+  }
+  expect(answers).toEqual({ ...REFUSALS, ...row.answers });
+});

@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+
+import { useTestApi } from '../testing/useTestApi';
+import { migrate } from './migrate';
+
+test('of writes that arrive together, a failed one is undone alone', async () => {
+  const { db } = (await useTestApi()).ctx;
+  const write = (key) =>
+    db.write(async (tx) => {
+      await tx.insertInto('attempts').values({ key, count: 1, ends_at: '' }).execute();
+      if (key === 'b') throw new Error('refused');
+    });
+  const outcomes = await Promise.allSettled(['a', 'b', 'c'].map(write));
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect(await db.read.selectFrom('attempts').select('key').orderBy('key').execute()).toEqual([
+    { key: 'a' },
+    { key: 'c' },
+  ]);
+});
+
+test('migrating twice changes nothing, and a newer database is refused', async () => {
+  const { db } = (await useTestApi()).ctx;
+  await migrate(db);
+  await sql`insert into kysely_migration values ('999-future', '2099-01-01T00:00:00.000Z')`.execute(
+    db.read,
+  );
+  await expect(migrate(db)).rejects.toThrow(/newer version/);
+});

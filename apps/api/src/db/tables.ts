@@ -1,0 +1,17 @@
+import type { AccessTables } from '../access/tables';
+import type { SignInTables } from '../auth/tables';
+import type { LedgerTables } from '../contributions/tables';
+import type { GoalTables } from '../goals/tables';
+import type { LessonTables } from '../lessons/tables';
+import type { PortalTables } from '../notices/tables';
+import type { PrivacyTables } from '../privacy/tables';
+
+export interface Tables
+  extends
+    AccessTables,
+    SignInTables,
+    GoalTables,
+    LedgerTables,
+    LessonTables,
+    PortalTables,
+    PrivacyTables {}

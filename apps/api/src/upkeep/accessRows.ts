@@ -1,0 +1,3 @@
+import { everyone, type AccessRow } from '../testing/accessRow';
+
+export const rows: AccessRow[] = [{ route: 'GET /health', answers: everyone(200) }];
