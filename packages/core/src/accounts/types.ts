@@ -33,3 +33,14 @@ export interface Me {
   stats: KidStats | null;
   badges: Badge[];
 }
+
+export interface SignIn {
+  token: string;
+  user: User;
+}
+
+export interface MeChanges {
+  display_name?: string;
+  /** The family's zone when a parent sets it, and otherwise that of someone with no family. */
+  time_zone?: string;
+}

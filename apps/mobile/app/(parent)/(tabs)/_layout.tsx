@@ -1,0 +1,19 @@
+import Bell from 'lucide-react-native/icons/bell';
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { RoleTabs } from '@/components/family/RoleTabs';
+
+export default function ParentTabs(): ReactElement {
+  return (
+    <RoleTabs
+      tabs={[
+        { name: 'portal', title: 'Family', icon: House },
+        { name: 'notices', title: 'Notices', icon: Bell },
+        { name: 'groups', title: 'Groups', icon: UsersRound },
+        { name: 'settings', title: 'Settings', icon: Settings },
+      ]}
+    />
+  );
+}

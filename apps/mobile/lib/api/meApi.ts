@@ -1,0 +1,12 @@
+import type { Me, MeChanges } from '@ksg/core';
+import { baseApi } from './baseApi';
+
+export const meApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getMe: build.query<Me, void>({ query: () => '/me', providesTags: ['Me'] }),
+    updateMe: build.mutation<Me, MeChanges>({
+      query: (data) => ({ url: '/me', method: 'PATCH', data }),
+      invalidatesTags: ['Me', 'Family', 'Goals', 'Goal', 'History', 'GroupPeople'],
+    }),
+  }),
+});
