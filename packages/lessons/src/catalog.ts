@@ -1,8 +1,14 @@
+import { CREDIT_LESSONS } from './content/credit';
+import { INVESTING_LESSONS } from './content/investing';
 import { SAVING_LESSONS } from './content/saving';
 import type { Lesson } from './types';
 
 /** Every lesson, topic by topic. Within a topic and band they are in teaching order. */
-export const LESSONS: readonly Lesson[] = [...SAVING_LESSONS];
+export const LESSONS: readonly Lesson[] = [
+  ...SAVING_LESSONS,
+  ...INVESTING_LESSONS,
+  ...CREDIT_LESSONS,
+];
 
 const BY_ID = new Map(LESSONS.map((lesson) => [lesson.id, lesson]));
 
