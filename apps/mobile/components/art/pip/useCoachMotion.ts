@@ -6,11 +6,12 @@ import {
   cancelAnimation,
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 interface Motion {
   beatMs: number;
