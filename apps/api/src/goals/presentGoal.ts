@@ -1,6 +1,7 @@
 import { dayIn, goalProgress, type Day, type Goal } from '@ksg/core';
 
 import type { VisibleGoal } from '../access/goalAccess';
+import { photoPath } from '../photos/queries';
 
 export function presentGoal(
   goal: VisibleGoal,
@@ -10,9 +11,10 @@ export function presentGoal(
   return {
     id: goal.id,
     owner_id: goal.owner_id,
+    owner_name: goal.owner_name,
     type: goal.type,
     name: goal.name,
-    photo_path: goal.photo_id && `/photos/${goal.photo_id}`,
+    photo_path: goal.photo_id && photoPath(goal.photo_id),
     illustration: goal.illustration,
     target_cents: goal.target_cents,
     target_date: goal.target_date,
@@ -24,6 +26,7 @@ export function presentGoal(
     gift_cents: goal.gift_cents,
     time_zone: goal.time_zone,
     revision: goal.revision,
+    queue_marks: JSON.parse(goal.queue_marks) as Goal['queue_marks'],
     relation: goal.relation,
     ...goalProgress(goal, today),
   };

@@ -6,6 +6,8 @@ export interface GoalTables {
     id: string;
     owner_id: string;
     created_at: Instant;
+    /** When an upload that no goal has taken is removed. */
+    expires_at: Instant | null;
     card_jpeg: Buffer;
     full_jpeg: Buffer;
   };
@@ -27,6 +29,8 @@ export interface GoalTables {
     own_cents: Generated<number>;
     gift_cents: Generated<number>;
     revision: Generated<number>;
+    /** The JSON of `Goal.queue_marks`. */
+    queue_marks: Generated<string>;
     created_at: Instant;
   };
   /** Everyone in a group goal but its owner. */

@@ -19,6 +19,7 @@ export interface GoalProgress {
 export interface Goal extends GoalProgress {
   id: string;
   owner_id: string;
+  owner_name: string;
   type: GoalType;
   name: string;
   photo_path: string | null;
@@ -37,5 +38,13 @@ export interface Goal extends GoalProgress {
   time_zone: string;
   /** Rises with every change, so that a late reply never replaces a newer one. */
   revision: number;
+  /** How far each device's queue of entries is already in the totals. */
+  queue_marks: Record<string, number>;
   relation: GoalRelation;
+}
+
+/** A goal's total at the end of a day. */
+export interface TrendPoint {
+  day: Day;
+  total_cents: number;
 }

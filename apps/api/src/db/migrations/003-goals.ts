@@ -15,10 +15,12 @@ export const createGoals: Migration = async (db, engine) => {
     .addColumn('id', 'text', primaryKey)
     .addColumn('owner_id', 'text', belongsTo('users'))
     .addColumn('created_at', 'text', required)
+    .addColumn('expires_at', 'text')
     .addColumn('card_jpeg', bytes, required)
     .addColumn('full_jpeg', bytes, required)
     .execute();
-  await addIndex(db, 'photos', ['owner_id']);
+  await addIndex(db, 'photos', ['owner_id', 'expires_at']);
+  await addIndex(db, 'photos', ['expires_at']);
 
   await db.schema
     .createTable('goals')
@@ -38,6 +40,7 @@ export const createGoals: Migration = async (db, engine) => {
     .addColumn('own_cents', 'bigint', startsAtZero)
     .addColumn('gift_cents', 'bigint', startsAtZero)
     .addColumn('revision', 'integer', startsAtZero)
+    .addColumn('queue_marks', 'text', (column) => column.notNull().defaultTo('{}'))
     .addColumn('created_at', 'text', required)
     .addUniqueConstraint('goals_once', ['owner_id', 'client_id'])
     .execute();
