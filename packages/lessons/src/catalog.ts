@@ -1,5 +1,6 @@
 import { CREDIT_LESSONS } from './content/credit';
 import { INVESTING_LESSONS } from './content/investing';
+import { RISK_LESSONS } from './content/risk';
 import { SAVING_LESSONS } from './content/saving';
 import type { Lesson } from './types';
 
@@ -8,6 +9,7 @@ export const LESSONS: readonly Lesson[] = [
   ...SAVING_LESSONS,
   ...INVESTING_LESSONS,
   ...CREDIT_LESSONS,
+  ...RISK_LESSONS,
 ];
 
 const BY_ID = new Map(LESSONS.map((lesson) => [lesson.id, lesson]));
