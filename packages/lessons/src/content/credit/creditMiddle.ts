@@ -12,13 +12,13 @@ export const CREDIT_MIDDLE: Lesson[] = [
       {
         kind: 'story',
         mood: 'thinking',
-        say: 'We have a mystery. Aunt Rosa has two cards with the same shape and the same beep. She buys a $40 cactus with each. Only one purchase shows up in her checking account.',
+        say: 'We have a mystery. Aunt Rosa has two cards with the same shape and the same beep. She buys a $40 cactus with each. But her checking account at the bank drops by only $40.',
         pictures: ['card', 'magnifier', 'card'],
       },
       {
         kind: 'story',
         mood: 'surprised',
-        say: "I cracked it! The debit card took her own money right away. The credit card used the bank's money, so she now owes $40 for cactus number two.",
+        say: 'I cracked it! The debit card took her own money right away. The credit card used the bank’s money, so she now owes $40 for cactus number two.',
         pictures: ['bank', 'envelope'],
         caption: 'Debit is your money. Credit is a loan.',
       },
@@ -87,7 +87,7 @@ export const CREDIT_MIDDLE: Lesson[] = [
         right: { text: '$35', why: 'Yes. Debit takes his own money right away.' },
         wrong: [
           { text: '$60', why: 'That would be true with a credit card, until he paid the bill.' },
-          { text: '$85', why: "Buying takes money out. It doesn't add any." },
+          { text: '$85', why: 'Buying takes money out. It doesn’t add any.' },
         ],
       },
       {
@@ -133,7 +133,7 @@ export const CREDIT_MIDDLE: Lesson[] = [
         wrong: [
           {
             text: 'Stores double the price for cards',
-            why: "They don't. It just feels less like spending.",
+            why: 'They don’t. It just feels less like spending.',
           },
           {
             text: 'The bank picks what you buy',
@@ -174,7 +174,7 @@ export const CREDIT_MIDDLE: Lesson[] = [
         say: 'One of these made-up plans looks much easier. But which one costs less in all?',
         deals: [
           {
-            label: 'The Easy Breezy Plan',
+            label: 'The Tiny Toot Plan',
             picture: 'sun',
             detail: 'Just $12 a month for 24 months',
             reply: 'That one got me too. But 24 × $12 = $288. The other plan comes to $220.',
@@ -183,7 +183,7 @@ export const CREDIT_MIDDLE: Lesson[] = [
             label: 'The Quick Plan',
             picture: 'clock',
             detail: '$22 a month for 10 months',
-            reply: 'Yes! 10 × $22 = $220. The easy one adds up to $288.',
+            reply: 'Yes! 10 × $22 = $220. The tiny payments add up to $288.',
           },
         ],
         better: 1,
@@ -198,16 +198,16 @@ export const CREDIT_MIDDLE: Lesson[] = [
       {
         kind: 'count',
         mood: 'thinking',
-        say: 'Easy Breezy comes to $288 for a $200 tuba. Count out the extra, so we can see it in a pile.',
+        say: 'The Tiny Toot Plan comes to $288 for a $200 tuba. Count out the extra, so we can see it in a pile.',
         picture: 'receipt',
         target_cents: 8800,
         pieces: ['one', 'five', 'ten', 'twenty'],
-        after: "That's $88, and it buys no more tuba at all.",
+        after: 'That’s $88, and it buys no more tuba at all.',
       },
       {
         kind: 'story',
         mood: 'kind',
-        say: "A smaller payment can still be the right pick if the big one won't fit. I just want to know the total before I say yes.",
+        say: 'A smaller payment can still be the right pick if the big one won’t fit. I just want to know the total before I say yes.',
         pictures: ['scale', 'checklist'],
       },
     ],
@@ -231,15 +231,15 @@ export const CREDIT_MIDDLE: Lesson[] = [
         ],
       },
       {
-        ask: 'An ad says, "Only $9 a month!" What do you most need to ask?',
+        ask: 'An ad says, “Only $9 a month!” What do you most need to ask?',
         right: {
           text: 'For how many months?',
-          why: "Yes. Without that, you can't find the total.",
+          why: 'Yes. Without that, you can’t find the total.',
         },
         wrong: [
           {
             text: 'Which day is it due?',
-            why: "Good to know later, but it won't tell you the cost.",
+            why: 'Good to know later, but it won’t tell you the cost.',
           },
           { text: 'How many people bought it?', why: 'A popular plan can still be a costly one.' },
         ],
@@ -265,12 +265,12 @@ export const CREDIT_MIDDLE: Lesson[] = [
         ask: 'You get bored of a drum set with eight payments to go. What happens to them?',
         right: {
           text: 'You still have to make every one',
-          why: "Yes. The loan lasts even when the fun doesn't.",
+          why: 'Yes. The loan lasts even when the fun doesn’t.',
         },
         wrong: [
           {
-            text: "They stop if you don't play",
-            why: "The lender isn't charging for playing. You owe for the drums.",
+            text: 'They stop if you don’t play',
+            why: 'The lender isn’t charging for playing. You owe for the drums.',
           },
           {
             text: 'They get cut in half',
@@ -299,14 +299,14 @@ export const CREDIT_MIDDLE: Lesson[] = [
       {
         kind: 'story',
         mood: 'thinking',
-        say: "A loan's yearly price is its APR, or annual percentage rate. At a made-up 20% APR, owing $100 for a year costs about $20. Unpaid interest can then get charged interest too.",
+        say: 'A loan’s yearly price is its APR, or annual percentage rate. At a made-up 20% APR, owing $100 for a year costs about $20. Unpaid interest can then get charged interest too.',
         pictures: ['percent', 'calendar'],
         caption: 'APR is the yearly price of a loan.',
       },
       {
         kind: 'grow',
         mood: 'surprised',
-        say: "Let's open the closet. He pays nothing, and I have left out late fees. Slide if you dare.",
+        say: 'Let’s open the closet. He pays nothing, and I have left out late fees. Slide if you dare.',
         side: 'owed',
         start_cents: 10000,
         yearly_cents: 0,
@@ -326,10 +326,10 @@ export const CREDIT_MIDDLE: Lesson[] = [
             reply: 'Yes. That is about $8 in interest, compared with about $30.',
           },
           {
-            label: 'Speedy Cash Shack',
+            label: 'Weasel’s Loan Shack',
             picture: 'gift',
             detail: '30% APR, with a free key ring',
-            reply: "That is about $30 instead of $8. It's a $22 key ring!",
+            reply: 'That is about $30 instead of $8. It’s a $22 key ring!',
           },
         ],
         better: 0,
@@ -337,7 +337,7 @@ export const CREDIT_MIDDLE: Lesson[] = [
       {
         kind: 'story',
         mood: 'kind',
-        say: "Here's the happy ending: debt shrinks when you pay more than the interest. And if paying is hard, lenders will often work out a plan. My raccoon just had to open the door.",
+        say: 'Here’s the happy ending: debt shrinks when you pay more than the interest. And if paying is hard, lenders will often work out a plan. My raccoon just had to open the door.',
         pictures: ['chart-down', 'sun'],
       },
     ],
@@ -377,7 +377,7 @@ export const CREDIT_MIDDLE: Lesson[] = [
         wrong: [
           {
             text: 'The thing you bought costs more now',
-            why: "Store prices don't change your loan.",
+            why: 'Store prices don’t change your loan.',
           },
           { text: 'The rate has to go up', why: 'It speeds up even when the rate stays the same.' },
         ],
@@ -390,11 +390,11 @@ export const CREDIT_MIDDLE: Lesson[] = [
         },
         wrong: [
           { text: 'It slowly goes away', why: 'Her payment only covers the new interest.' },
-          { text: 'It doubles', why: "Her payment keeps it from growing. It just doesn't shrink." },
+          { text: 'It doubles', why: 'Her payment keeps it from growing. It just doesn’t shrink.' },
         ],
       },
       {
-        ask: "A borrower sees that he can't make next month's payment. What helps most?",
+        ask: 'A borrower sees that he can’t make next month’s payment. What helps most?',
         right: {
           text: 'Calling the lender early',
           why: 'Yes. There are often more choices before a payment is missed.',
@@ -498,7 +498,7 @@ export const CREDIT_MIDDLE: Lesson[] = [
       {
         kind: 'goal',
         mood: 'proud',
-        say: "Saving up is like making the payments first, with no lender to pay. Let's try some.",
+        say: 'Saving up is like making the payments first, with no lender to pay. Let’s try some.',
         tryOut: 'weekly',
         amounts_cents: [200, 500, 1000],
         after: 'And if you have to skip a week, there is no late fee.',
@@ -516,7 +516,7 @@ export const CREDIT_MIDDLE: Lesson[] = [
             text: 'A trip to the beach for a week',
             why: 'It may be lovely, but it brings in no money.',
           },
-          { text: 'A bigger TV', why: "A TV lasts, but it doesn't earn anything." },
+          { text: 'A bigger TV', why: 'A TV lasts, but it doesn’t earn anything.' },
         ],
       },
       {
@@ -549,7 +549,7 @@ export const CREDIT_MIDDLE: Lesson[] = [
         ask: 'What is the catch with a one-year loan for a one-day party?',
         right: {
           text: 'You keep paying long after it ends',
-          why: "Right. Those payments crowd out next year's fun.",
+          why: 'Right. Those payments crowd out next year’s fun.',
         },
         wrong: [
           {
@@ -572,7 +572,7 @@ export const CREDIT_MIDDLE: Lesson[] = [
           },
           {
             text: 'Take it all and spend it fast',
-            why: "Spending it fast won't make the debt any smaller.",
+            why: 'Spending it fast won’t make the debt any smaller.',
           },
         ],
       },

@@ -12,13 +12,13 @@ export const CREDIT_TEEN: Lesson[] = [
       {
         kind: 'story',
         mood: 'thinking',
-        say: 'Jordan put a $1,000 laptop on a credit card. The statement says, in a friendly font, "Minimum payment: $25." I distrust that font.',
+        say: 'Jordan put a $1,000 laptop on a credit card. The statement says, in a friendly font, “Minimum payment: $25.” I distrust that font.',
         pictures: ['laptop', 'card', 'envelope'],
       },
       {
         kind: 'count',
         mood: 'thinking',
-        say: "At a made-up 24% APR, a month's interest is about 2%, which is $20 here. He pays $25. Count out how much his debt actually shrinks.",
+        say: 'At a made-up 24% APR, a month’s interest is about 2%, which is $20 here. He pays $25. Count out how much his debt actually shrinks.',
         picture: 'receipt',
         target_cents: 500,
         pieces: ['one', 'five', 'ten', 'twenty'],
@@ -41,7 +41,7 @@ export const CREDIT_TEEN: Lesson[] = [
             picture: 'calendar',
             detail: 'Means cutting back for a while',
             reply:
-              "Yes. It's gone in a year, with about $127 in interest. The slow way costs over $1,000.",
+              'Yes. It’s gone in a year, with about $127 in interest. The slow way adds more than $1,000.',
           },
         ],
         better: 1,
@@ -51,12 +51,12 @@ export const CREDIT_TEEN: Lesson[] = [
         mood: 'kind',
         say: 'The minimum has a use: in a hard month, paying it on time avoids a late fee and protects your record. I treat it as the floor. Pay the whole statement each month, and most cards charge no interest on purchases.',
         pictures: ['shield', 'checklist'],
-        caption: "Pay in full when you can. Beat the minimum when you can't.",
+        caption: 'Pay in full when you can. Beat the minimum when you can’t.',
       },
     ],
     quiz: [
       {
-        ask: "You owe $600 on a card that charges a made-up 2% a month. What is this month's interest?",
+        ask: 'You owe $600 on a card that charges a made-up 2% a month. What is this month’s interest?',
         sum: '600 * 2 / 100',
         right: { text: '$12', why: 'Correct. Only what you pay beyond that reduces the debt.' },
         wrong: [
@@ -73,7 +73,7 @@ export const CREDIT_TEEN: Lesson[] = [
         wrong: [
           {
             text: 'It stops the interest',
-            why: "Interest is still charged on everything you haven't repaid.",
+            why: 'Interest is still charged on everything you haven’t repaid.',
           },
           {
             text: 'It clears the debt within a year',
@@ -90,7 +90,7 @@ export const CREDIT_TEEN: Lesson[] = [
         },
         wrong: [
           { text: '$40', why: 'That would be true only if the card charged no interest.' },
-          { text: '$15', why: "That part is the lender's charge. It repays nothing." },
+          { text: '$15', why: 'That part is the lender’s charge. It repays nothing.' },
         ],
       },
       {
@@ -139,20 +139,20 @@ export const CREDIT_TEEN: Lesson[] = [
       {
         kind: 'story',
         mood: 'surprised',
-        say: "Nadia applies for her first apartment with a steady job and a clean shirt. The landlord ignores the shirt and checks her credit. I'm told this is normal.",
+        say: 'Nadia applies for her first apartment with a steady job and a clean shirt. The landlord ignores the shirt and checks her credit. I’m told this is normal.',
         pictures: ['house', 'magnifier'],
       },
       {
         kind: 'story',
         mood: 'thinking',
-        say: "A credit report records how you've handled debt, and a credit score boils it down to a number. Paying on time matters most, followed by how much of your limit you use. It predicts repayment. It doesn't measure you as a person.",
+        say: 'A credit report records how you’ve handled debt, and a credit score boils it down to a number. Paying on time matters most, followed by how much of your limit you use. It predicts repayment. It doesn’t measure you as a person.',
         pictures: ['checklist', 'chart-up'],
         caption: 'Pay on time, and use little of your limit.',
       },
       {
         kind: 'sort',
         mood: 'thinking',
-        say: "I'll give you five habits. You tell me which way each one tends to push a score.",
+        say: 'I’ll give you five habits. You tell me which way each one tends to push a score.',
         groups: ['Tends to help', 'Tends to hurt'],
         items: [
           {
@@ -165,7 +165,7 @@ export const CREDIT_TEEN: Lesson[] = [
             label: 'Keeping a card nearly maxed out',
             picture: 'card',
             group: 1,
-            why: "Using most of your limit suggests you're stretched.",
+            why: 'Using most of your limit suggests you’re stretched.',
           },
           {
             label: 'Applying for five cards in a month',
@@ -197,13 +197,13 @@ export const CREDIT_TEEN: Lesson[] = [
             picture: 'thumbs-up',
             detail: 'One small purchase a month, paid in full',
             reply:
-              "Yes. She builds an on-time record and pays no interest. It's dull, and it works.",
+              'Yes. She builds an on-time record and pays no interest. It’s dull, and it works.',
           },
           {
             label: 'Always owe a little',
             picture: 'percent',
             detail: 'Leave some unpaid, to show she uses it',
-            reply: "That's a popular myth. Paying interest earns no extra points.",
+            reply: 'That’s a popular myth. Paying interest earns no extra points.',
           },
         ],
         better: 0,
@@ -222,11 +222,11 @@ export const CREDIT_TEEN: Lesson[] = [
         wrong: [
           {
             text: 'Earning a high salary',
-            why: "Lenders may ask about income, but it isn't part of the score.",
+            why: 'Lenders may ask about income, but it isn’t part of the score.',
           },
           {
             text: 'Using a debit card often',
-            why: "Debit isn't borrowing, so it normally never reaches your report.",
+            why: 'Debit isn’t borrowing, so it normally never reaches your report.',
           },
         ],
       },
@@ -260,15 +260,15 @@ export const CREDIT_TEEN: Lesson[] = [
         ],
       },
       {
-        ask: 'Your credit report shows a late payment that you made on time. What should you do?',
+        ask: 'You paid on time, but your credit report says you were late. What should you do?',
         right: {
           text: 'Dispute it with the credit bureau',
-          why: "Yes. It's free, and they have to investigate.",
+          why: 'Yes. It’s free, and they have to investigate.',
         },
         wrong: [
           {
             text: 'Pay a company to erase it',
-            why: "They can't do anything that you can't do for free.",
+            why: 'They can’t do anything that you can’t do for free.',
           },
           {
             text: 'Wait for it to drop off',
@@ -277,7 +277,7 @@ export const CREDIT_TEEN: Lesson[] = [
         ],
       },
       {
-        ask: "You cosign a friend's loan, and he stops paying. What happens?",
+        ask: 'You cosign a friend’s loan, and he stops paying. What happens?',
         right: {
           text: 'You owe it, and your credit can suffer',
           why: 'Right. Cosigning makes the entire debt yours as well.',
@@ -305,20 +305,20 @@ export const CREDIT_TEEN: Lesson[] = [
       {
         kind: 'story',
         mood: 'surprised',
-        say: 'Elena\'s college letter says she has been "awarded" $20,000. I read it twice. More than half of the award is a loan, which is a bold use of the word.',
+        say: 'Elena’s college letter says she has been “awarded” $20,000. I read it twice. More than half of the award is a loan, which is a bold use of the word.',
         pictures: ['envelope', 'graduation-cap'],
       },
       {
         kind: 'sort',
         mood: 'thinking',
-        say: "Aid letters often blend very different kinds of money. Let's unblend this one.",
+        say: 'Aid letters often blend very different kinds of money. Let’s unblend this one.',
         groups: ['Not a debt', 'Must be repaid'],
         items: [
           {
             label: 'A grant',
             picture: 'gift',
             group: 0,
-            why: "It's usually based on need, and normally yours to keep.",
+            why: 'It’s usually based on need, and normally yours to keep.',
           },
           {
             label: 'A subsidized loan',
@@ -371,7 +371,7 @@ export const CREDIT_TEEN: Lesson[] = [
       {
         kind: 'grow',
         mood: 'thinking',
-        say: "Many student loans collect interest while you're still in class. Here is $5,000 at a made-up 7%, with no payments yet.",
+        say: 'Many student loans collect interest while you’re still in class. Here is $5,000 at a made-up 7%, with no payments yet.',
         side: 'owed',
         start_cents: 500000,
         yearly_cents: 0,
@@ -383,14 +383,14 @@ export const CREDIT_TEEN: Lesson[] = [
       {
         kind: 'story',
         mood: 'kind',
-        say: "Borrowing for college or a trade can pay off well. I'd start with the free federal aid form, the FAFSA, and aim to keep total debt below a realistic first-year salary.",
+        say: 'Borrowing for college or a trade can pay off well. I’d start with the free federal aid form, the FAFSA, and aim to keep total debt below a realistic first-year salary.',
         pictures: ['checklist', 'briefcase'],
         caption: 'Compare net prices, not awards.',
       },
     ],
     quiz: [
       {
-        ask: "A program costs $18,000. You're offered a $5,000 grant and a $4,000 loan. What is the net price?",
+        ask: 'A program costs $18,000. You’re offered a $5,000 grant and a $4,000 loan. What is the net price?',
         sum: '18000 - 5000',
         right: {
           text: '$13,000',
@@ -410,11 +410,11 @@ export const CREDIT_TEEN: Lesson[] = [
         wrong: [
           {
             text: 'Private loans, grants, federal loans',
-            why: "Borrowing before you use grants creates debt you didn't need.",
+            why: 'Borrowing before you use grants creates debt you didn’t need.',
           },
           {
             text: 'Federal loans, private loans, grants',
-            why: "Grants belong at the front, since they aren't repaid.",
+            why: 'Grants belong at the front, since they aren’t repaid.',
           },
         ],
       },
@@ -422,12 +422,12 @@ export const CREDIT_TEEN: Lesson[] = [
         ask: 'You leave school without finishing. What happens to your student loans?',
         right: {
           text: 'You still have to repay them',
-          why: "Right. That's why a school's graduation rate is worth checking.",
+          why: 'Right. That’s why a school’s graduation rate is worth checking.',
         },
         wrong: [
           {
             text: 'They are canceled automatically',
-            why: "The debt doesn't depend on getting the degree.",
+            why: 'The debt doesn’t depend on getting the degree.',
           },
           {
             text: 'The school takes them over',
@@ -436,7 +436,7 @@ export const CREDIT_TEEN: Lesson[] = [
         ],
       },
       {
-        ask: "You're offered a $5,500 loan, but you need only $2,000. What can you do?",
+        ask: 'You’re offered a $5,500 loan, but you need only $2,000. What can you do?',
         right: {
           text: 'Accept only the part that you need',
           why: 'Yes. An offer is a ceiling, and you can take less.',
@@ -481,20 +481,20 @@ export const CREDIT_TEEN: Lesson[] = [
       {
         kind: 'story',
         mood: 'thinking',
-        say: "Theo's car needs a $300 repair, and payday is two weeks off. A shop with a lot of neon will lend it for a made-up fee of $15 per $100. That sounds like 15%. I got out my calculator.",
+        say: 'Theo’s car needs a $300 repair, and payday is two weeks off. A shop with a lot of neon will lend it for a made-up fee of $15 per $100. That sounds like 15%. I got out my calculator.',
         pictures: ['car', 'shop'],
       },
       {
         kind: 'story',
         mood: 'surprised',
-        say: "It's 15% for two weeks, and a year has 26 of those. That makes the APR about 390%. I checked the calculator for damage.",
+        say: 'It’s 15% for two weeks, and a year has 26 of those. That makes the APR about 390%. I checked the calculator for damage.',
         pictures: ['calendar', 'percent'],
         caption: 'APR puts every loan on the same yearly scale.',
       },
       {
         kind: 'count',
         mood: 'thinking',
-        say: "On payday he can't spare the full $345, so he pays just the $45 fee to extend the loan. That happens three times. Count out those three fees.",
+        say: 'On payday he can’t spare the full $345, so he pays just the $45 fee to extend the loan. That happens three times. Count out those three fees.',
         picture: 'receipt',
         target_cents: 13500,
         pieces: ['five', 'ten', 'twenty'],
@@ -504,7 +504,7 @@ export const CREDIT_TEEN: Lesson[] = [
       {
         kind: 'choose',
         mood: 'kind',
-        say: "People use these loans because they're short of options, not short of sense. So I'll rewind and find Theo some options. Where should he ask first?",
+        say: 'People use these loans because they’re short of options, not short of sense. So I’ll rewind and find Theo some options. Where should he ask first?',
         options: [
           {
             label: 'A credit union',
@@ -547,7 +547,7 @@ export const CREDIT_TEEN: Lesson[] = [
           { text: 'More than half', why: 'You paid that much, but all of it went to fees.' },
           {
             text: 'All but the last fee',
-            why: "Extension fees don't count toward what you borrowed.",
+            why: 'Extension fees don’t count toward what you borrowed.',
           },
         ],
       },
@@ -577,20 +577,20 @@ export const CREDIT_TEEN: Lesson[] = [
             why: 'Each extension adds another full fee.',
           },
           {
-            text: "Borrowers don't want to repay",
-            why: "Most want to. The lump sum just doesn't fit.",
+            text: 'Borrowers don’t want to repay',
+            why: 'Most want to. The lump sum just doesn’t fit.',
           },
         ],
       },
       {
         ask: 'A title loan uses your car as collateral. What does that mean?',
         right: {
-          text: "The lender can take the car if you don't pay",
+          text: 'The lender can take the car if you don’t pay',
           why: 'Yes. A small loan can cost you your way to work.',
         },
         wrong: [
           {
-            text: "The lender pays for the car's repairs",
+            text: 'The lender pays for the car’s repairs',
             why: 'Repairs stay your problem. The car is their backup.',
           },
           {

@@ -5,20 +5,20 @@ export const CREDIT_YOUNG: Lesson[] = [
     id: 'credit-borrowed-quarters',
     band: '6-9',
     topic: 'credit',
-    title: "Otter's Two Quarters",
+    title: 'Otter’s Two Quarters',
     picture: 'handshake',
     coins: 10,
     cards: [
       {
         kind: 'story',
         mood: 'surprised',
-        say: "I was at the fair, and the big slide cost 50 cents. I checked my pockets. Oh, wait. I don't have pockets!",
+        say: 'I was at the fair, and the big slide cost 50 cents. I checked my pockets. Oh, wait. I don’t have pockets!',
         pictures: ['ticket', 'question'],
       },
       {
         kind: 'story',
         mood: 'happy',
-        say: 'Otter said, "Use my coins. Pay me back on Friday." That is called borrowing. I get to use the money now, and I promise to pay it back.',
+        say: 'Otter said, “Use my coins. Pay me back on Friday.” That is called borrowing. I get to use the money now, and I promise to pay it back.',
         pictures: ['quarter', 'handshake', 'calendar'],
         caption: 'Borrow now. Pay it back later.',
       },
@@ -41,7 +41,7 @@ export const CREDIT_YOUNG: Lesson[] = [
             why: 'That is a gift. Hug it as long as you like.',
           },
           {
-            label: "A pal's coat, just for today",
+            label: 'A pal’s coat, just for today',
             picture: 'coat',
             group: 1,
             why: 'Just for today means it goes home again.',
@@ -57,7 +57,7 @@ export const CREDIT_YOUNG: Lesson[] = [
       {
         kind: 'count',
         mood: 'cheering',
-        say: "It's Friday! I earned some coins for raking. Help me count out the 50 cents I owe.",
+        say: 'It’s Friday! I earned some coins for raking. Help me count out the 50 cents I owe.',
         picture: 'rake',
         target_cents: 50,
         pieces: ['nickel', 'dime', 'quarter'],
@@ -68,7 +68,7 @@ export const CREDIT_YOUNG: Lesson[] = [
       {
         ask: 'Which of these is borrowing?',
         right: {
-          text: "Using a pal's bike for a day",
+          text: 'Using a pal’s bike for a day',
           picture: 'bike',
           why: 'Yes. You use it, and then it goes back.',
         },
@@ -143,7 +143,7 @@ export const CREDIT_YOUNG: Lesson[] = [
         ],
       },
       {
-        ask: "Ivy can't pay her pal back on time. What is best to do?",
+        ask: 'Ivy can’t pay her pal back on time. What is best to do?',
         right: {
           text: 'Tell him and make a plan',
           picture: 'chat',
@@ -183,14 +183,14 @@ export const CREDIT_YOUNG: Lesson[] = [
       {
         kind: 'story',
         mood: 'thinking',
-        say: 'Fox told me the secret. It is a credit card. The bank pays the shop for her. Then the bank sends her a bill, and she has to pay it.',
+        say: 'Fox told me the secret. It is a credit card. The bank pays the shop for her. Then the bank sends her a bill. That is a note that says what she must pay back.',
         pictures: ['card', 'bank', 'envelope'],
         caption: 'Tap now. Pay the bill later.',
       },
       {
         kind: 'choose',
         mood: 'happy',
-        say: "Let's play that we have a card. What should we tap it for? Then we can peek at the bill.",
+        say: 'Let’s pretend we have a card. What should we tap it for? Then we can peek at the bill.',
         options: [
           {
             label: 'One loaf of bread',
@@ -220,7 +220,7 @@ export const CREDIT_YOUNG: Lesson[] = [
       {
         kind: 'story',
         mood: 'kind',
-        say: "A tap in a game can cost real money, too. It may go on a grown-up's card. So I ask before I tap.",
+        say: 'A tap in a game can cost real money, too. It may go on a grown-up’s card. So I ask before I tap.',
         pictures: ['game', 'card', 'grown-up'],
         caption: 'Ask before you tap.',
       },
@@ -247,7 +247,7 @@ export const CREDIT_YOUNG: Lesson[] = [
         right: {
           text: 'Getting a loan',
           picture: 'handshake',
-          why: "Yes! You use the bank's money, then pay it back.",
+          why: 'Yes! You use the bank’s money, then pay it back.',
         },
         wrong: [
           {
@@ -263,7 +263,7 @@ export const CREDIT_YOUNG: Lesson[] = [
         ],
       },
       {
-        ask: 'A game says, "Tap to buy more gems!" What do you do?',
+        ask: 'A game says, “Tap to buy more gems!” What do you do?',
         right: {
           text: 'Ask a grown-up first',
           picture: 'grown-up',
@@ -430,9 +430,9 @@ export const CREDIT_YOUNG: Lesson[] = [
         ],
       },
       {
-        ask: 'Three kids get the same bike. Who pays the most?',
+        ask: 'Three grown-ups buy the same bike. Who pays the most?',
         right: {
-          text: 'Bea, who has a loan with interest',
+          text: 'Bea, who pays interest',
           picture: 'percent',
           why: 'Yes. She pays the price, plus the extra.',
         },
@@ -549,7 +549,7 @@ export const CREDIT_YOUNG: Lesson[] = [
       {
         kind: 'story',
         mood: 'kind',
-        say: 'You can say no when a pal asks to borrow. I say, "Not this time, but let\'s play!" We are still pals.',
+        say: 'You can say no when a pal asks to borrow. I say, “Not this time, but let’s play!” We are still pals.',
         pictures: ['heart', 'friends'],
       },
     ],
@@ -575,7 +575,7 @@ export const CREDIT_YOUNG: Lesson[] = [
         ],
       },
       {
-        ask: "You tear a book that you borrowed. What keeps your pal's trust?",
+        ask: 'You tear a book that you borrowed. What keeps your pal’s trust?',
         right: {
           text: 'Say so and help fix it',
           picture: 'bandage',
@@ -591,7 +591,7 @@ export const CREDIT_YOUNG: Lesson[] = [
         ],
       },
       {
-        ask: "A pal asks to borrow your best bear. You don't want to lend it. What can you do?",
+        ask: 'A pal asks to borrow your best bear. You don’t want to lend it. What can you do?',
         right: {
           text: 'Say no in a kind way',
           picture: 'heart',

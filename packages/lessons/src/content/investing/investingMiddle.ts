@@ -20,7 +20,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
         mood: 'thinking',
         say: 'The company is split into tiny equal parts called shares of stock. If it makes a profit, it may pay some out to the owners. That payment is a dividend.',
         pictures: ['pie-chart', 'coins'],
-        caption: "A dividend is an owner's cut of the profit.",
+        caption: 'A dividend is an owner’s cut of the profit.',
       },
       {
         kind: 'count',
@@ -35,7 +35,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
       {
         kind: 'choose',
         mood: 'thinking',
-        say: "There is a second way to gain or lose: the price can change. We paid $10 a share. Pick next year's big news.",
+        say: 'There is a second way to gain or lose: the price can change. We paid $10 a share. Pick next year’s big news.',
         options: [
           {
             label: 'Coldest winter ever',
@@ -83,9 +83,9 @@ export const INVESTING_MIDDLE: Lesson[] = [
         ],
       },
       {
-        ask: "What do you become when you buy a company's stock?",
+        ask: 'What do you become when you buy a company’s stock?',
         right: {
-          text: "One of the company's owners",
+          text: 'One of the company’s owners',
           why: 'Yes, even if your part is very small.',
         },
         wrong: [
@@ -100,7 +100,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
         ],
       },
       {
-        ask: "Which news is most likely to push a bike maker's stock price up?",
+        ask: 'Which news is most likely to push a bike maker’s stock price up?',
         right: {
           text: 'Its new bike is a surprise hit',
           why: 'Yes. More people want to own a company when they expect more profit.',
@@ -127,7 +127,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
             text: 'The company',
             why: 'It never promised a price. Omar gets what a buyer will pay.',
           },
-          { text: 'His bank', why: "Banks do not cover drops in a stock's price." },
+          { text: 'His bank', why: 'Banks do not cover drops in a stock’s price.' },
         ],
       },
     ],
@@ -208,7 +208,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
             reply: 'I agree. It pays less, but we are much more likely to see our money again.',
           },
           {
-            label: "Gary's Jet Pack Garage",
+            label: 'Gary’s Jet Pack Garage',
             picture: 'tools',
             detail: 'Pays 15%. No jet pack has flown yet.',
             reply:
@@ -229,7 +229,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
         ],
       },
       {
-        ask: "You hold a toy company's bond, and its profit doubles. What happens to your interest?",
+        ask: 'You hold a toy company’s bond, and its profit doubles. What happens to your interest?',
         right: {
           text: 'It stays the same',
           why: 'Right. A lender gets the amount that was agreed.',
@@ -306,7 +306,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
       {
         kind: 'choose',
         mood: 'happy',
-        say: "Let's do better with $20. On this island, a cart's shares go up by half in its best weather and drop by half in its worst. Where do we invest?",
+        say: 'Let’s do better with $20. On this island, a cart’s shares go up by half in its best weather and drop by half in its worst. Where do we invest?',
         options: [
           {
             label: 'All in the ice cream cart',
@@ -332,14 +332,14 @@ export const INVESTING_MIDDLE: Lesson[] = [
       {
         kind: 'story',
         mood: 'kind',
-        say: "Spreading money out is called diversifying. Real life is not as neat as my island, and lots of things can fall at once. But one flop can't take it all.",
+        say: 'Spreading money out is called diversifying. Real life is not as neat as my island, and lots of things can fall at once. But one flop can’t take it all.',
         pictures: ['pie-chart', 'shield'],
         caption: 'Spread it out, so one flop hurts less.',
       },
       {
         kind: 'sort',
         mood: 'thinking',
-        say: "Here's the trick: the things have to be different. Which of these are really spread out?",
+        say: 'Here’s the trick: the things have to be different. Which of these are really spread out?',
         groups: ['Spread out', 'One big bet'],
         items: [
           {
@@ -358,7 +358,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
             label: 'A fund with 500 kinds of business',
             picture: 'pie-chart',
             group: 0,
-            why: "A fund pools many people's money to buy lots of things.",
+            why: 'A fund pools many people’s money to buy lots of things.',
           },
           {
             label: '100 shares of one robot maker',
@@ -396,7 +396,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
       {
         ask: 'What can spreading your money out do?',
         right: {
-          text: "Make one company's flop hurt less",
+          text: 'Make one company’s flop hurt less',
           why: 'Yes. The rest of your money is somewhere else.',
         },
         wrong: [
@@ -459,13 +459,13 @@ export const INVESTING_MIDDLE: Lesson[] = [
       {
         kind: 'story',
         mood: 'proud',
-        say: "Big news: I'm rich. I paid $4 for a shiny Golden Slug trading card, and someone online is asking $200 for the same one!",
+        say: 'Big news: I’m rich. I paid $4 for a shiny Golden Slug trading card, and someone online is asking $200 for the same one!',
         pictures: ['star', 'price-tag'],
       },
       {
         kind: 'compare',
         mood: 'thinking',
-        say: "Before I order a tiny yacht, let's check. Which is the better clue to what my card is worth?",
+        say: 'Before I order a tiny yacht, let’s check. Which is the better clue to what my card is worth?',
         deals: [
           {
             label: 'The asking price',
@@ -477,7 +477,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
             label: 'The sold prices',
             picture: 'receipt',
             detail: 'Ten of them sold this month for about $6 each.',
-            reply: "Yes. A thing is worth what buyers really pay. I'll cancel the yacht.",
+            reply: 'Yes. A thing is worth what buyers really pay. I’ll cancel the yacht.',
           },
         ],
         better: 1,
@@ -501,7 +501,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
       {
         kind: 'sort',
         mood: 'happy',
-        say: "Let's test that. Which of these can pay us while we keep it?",
+        say: 'Let’s test that. Which of these can pay us while we keep it?',
         groups: ['Can pay while we own it', 'Pays only if we sell'],
         items: [
           {
@@ -557,7 +557,7 @@ export const INVESTING_MIDDLE: Lesson[] = [
           },
           {
             text: 'At what it cost when new',
-            why: "Today's buyers don't care what it cost back then.",
+            why: 'Today’s buyers don’t care what it cost back then.',
           },
         ],
       },
@@ -598,8 +598,8 @@ export const INVESTING_MIDDLE: Lesson[] = [
             why: 'No price is sure to rise. Crazes often end fast.',
           },
           {
-            text: "So many fans can't be wrong",
-            why: "Fans move on. Try to recall last year's big thing!",
+            text: 'So many fans can’t be wrong',
+            why: 'Fans move on. Try to recall last year’s big thing!',
           },
         ],
       },

@@ -57,20 +57,20 @@ export const INVESTING_TEEN: Lesson[] = [
       {
         kind: 'choose',
         mood: 'thinking',
-        say: "Time is half of it, and nerves are the other half. Your long-term $1,000 just fell to $750. I won't grade this one: how does it feel?",
+        say: 'Time is half of it, and nerves are the other half. Your long-term $1,000 just fell to $750. I won’t grade this one: how does it feel?',
         options: [
           {
             label: 'I can leave it alone',
             picture: 'hourglass',
             outcome:
-              "You may have a high risk tolerance. Check again when it's real money, which tends to be louder.",
+              'You may have a high risk tolerance. Check again when it’s real money, which tends to be louder.',
             mood: 'happy',
           },
           {
             label: 'I would lose sleep',
             picture: 'storm',
             outcome:
-              "That's useful to know. A mix with more bonds usually drops less, and usually grows less too.",
+              'That’s useful to know. A mix with more bonds usually drops less, and usually grows less too.',
             mood: 'kind',
           },
         ],
@@ -78,7 +78,7 @@ export const INVESTING_TEEN: Lesson[] = [
       {
         kind: 'goal',
         mood: 'happy',
-        say: "For a goal that's close, I would rely on the weekly amount and leave the market out of it. Test a few.",
+        say: 'For a goal that’s close, I would rely on the weekly amount and leave the market out of it. Test a few.',
         tryOut: 'weekly',
         amounts_cents: [500, 1000, 2500],
         after: 'Those dates depend on what you put aside. No lucky year is required.',
@@ -105,7 +105,7 @@ export const INVESTING_TEEN: Lesson[] = [
       {
         ask: 'A $1,500 investment falls 20%. What is it worth now?',
         sum: '1500 * (1 - 0.20)',
-        right: { text: '$1,200', why: 'Correct. A fifth of it, $300, is gone for now.' },
+        right: { text: '$1,200', why: 'Correct. A fifth of it, $300, has been lost.' },
         wrong: [
           { text: '$1,480', why: 'That takes off twenty dollars. Twenty percent is much more.' },
           { text: '$300', why: 'That is the size of the drop, not the amount that remains.' },
@@ -115,7 +115,7 @@ export const INVESTING_TEEN: Lesson[] = [
         ask: 'Why can a long time horizon make stocks a better fit?',
         right: {
           text: 'There is more time to recover from a drop',
-          why: "Yes. A recovery is never promised, but you aren't forced to sell at a low.",
+          why: 'Yes. A recovery is never promised, but you aren’t forced to sell at a low.',
         },
         wrong: [
           {
@@ -124,7 +124,7 @@ export const INVESTING_TEEN: Lesson[] = [
           },
           {
             text: 'Long-term losses get refunded',
-            why: 'Nobody refunds market losses. Time only improves your odds.',
+            why: 'Nobody refunds market losses. More time helps your odds, but it is no guarantee.',
           },
         ],
       },
@@ -157,14 +157,14 @@ export const INVESTING_TEEN: Lesson[] = [
             why: 'That is a risk with stocks. Cash loses ground slowly.',
           },
           {
-            text: "There isn't one",
+            text: 'There isn’t one',
             why: 'It feels that way, but you give up decades of possible growth.',
           },
         ],
       },
     ],
     tryIt:
-      'List three things you will want money for, with a rough year beside each. Mark any that are less than five years away as "keep steady."',
+      'List three things you will want money for, with a rough year beside each. Mark any that are less than five years away as “keep steady.”',
   },
   {
     id: 'investing-good-news-bad-day',
@@ -209,7 +209,7 @@ export const INVESTING_TEEN: Lesson[] = [
             label: 'A surprise deal with every school cafeteria',
             picture: 'handshake',
             group: 0,
-            why: "Those future profits weren't in the price yet.",
+            why: 'Those future profits weren’t in the price yet.',
           },
           {
             label: 'An unexpected waffle recall',
@@ -242,7 +242,7 @@ export const INVESTING_TEEN: Lesson[] = [
             label: 'Add to a broad fund monthly',
             picture: 'calendar',
             outcome:
-              "You buy at some high prices and some low ones. You can still lose money, but you don't have to outguess anyone.",
+              'You buy at some high prices and some low ones. You can still lose money, but you don’t have to outguess anyone.',
             mood: 'happy',
           },
         ],
@@ -250,8 +250,8 @@ export const INVESTING_TEEN: Lesson[] = [
     ],
     quiz: [
       {
-        ask: "A company's sales grow 10%, but investors expected 25%. What is the stock likely to do?",
-        right: { text: 'Fall', why: "Yes. The old price assumed growth that didn't arrive." },
+        ask: 'A company’s sales grow 10%, but investors expected 25%. What is the stock likely to do?',
+        right: { text: 'Fall', why: 'Yes. The old price assumed growth that didn’t arrive.' },
         wrong: [
           { text: 'Rise', why: 'Sales grew, but the price had been counting on much more.' },
           {
@@ -261,18 +261,18 @@ export const INVESTING_TEEN: Lesson[] = [
         ],
       },
       {
-        ask: "Everybody knows a toy maker sells the most in December. Why isn't buying its stock in November easy money?",
+        ask: 'Everybody knows a toy maker sells the most in December. Why isn’t buying its stock in November easy money?',
         right: {
           text: 'The price already reflects that pattern',
           why: 'Right. What everybody knows has been paid for in advance.',
         },
         wrong: [
           {
-            text: "Stocks can't be sold in December",
-            why: "Markets are open in December. The problem is that it's no secret.",
+            text: 'Stocks can’t be sold in December',
+            why: 'Markets are open in December. The problem is that it’s no secret.',
           },
           {
-            text: "Sales don't affect stock prices",
+            text: 'Sales don’t affect stock prices',
             why: 'They do, mainly when they differ from what was expected.',
           },
         ],
@@ -307,7 +307,7 @@ export const INVESTING_TEEN: Lesson[] = [
         ],
       },
       {
-        ask: "You invest $60 every month. When the share price drops, what does that month's money buy?",
+        ask: 'You invest $60 every month. When the share price drops, what does that month’s money buy?',
         right: {
           text: 'More shares than before',
           why: 'Right. A fixed amount buys more when prices are low.',
@@ -325,7 +325,7 @@ export const INVESTING_TEEN: Lesson[] = [
       },
     ],
     tryIt:
-      'Find a news story about a company\'s earnings. Count how often it says "expected," "beat" or "missed."',
+      'Find a news story about a company’s earnings. Count how often it says “expected,” “beat” or “missed.”',
   },
   {
     id: 'investing-one-percent-fee',
@@ -362,7 +362,7 @@ export const INVESTING_TEEN: Lesson[] = [
       {
         kind: 'grow',
         mood: 'surprised',
-        say: "Now I'll run the same made-up fund with a fee of about 1%, which leaves you 6% a year.",
+        say: 'Now I’ll run the same made-up fund with a fee of about 1%, which leaves you 6% a year.',
         side: 'saved',
         start_cents: 100000,
         yearly_cents: 0,
@@ -377,7 +377,7 @@ export const INVESTING_TEEN: Lesson[] = [
         say: 'These two invented funds track the same list of companies. Which would you expect to leave you with more?',
         deals: [
           {
-            label: 'Platinum Eagle Select',
+            label: 'Majestic Eagle Select',
             picture: 'star',
             detail: 'Expense ratio 1.2%. Has an eagle on the cover.',
             reply: 'It holds the same stocks and keeps more of your money. That is a costly bird.',
@@ -386,7 +386,7 @@ export const INVESTING_TEEN: Lesson[] = [
             label: 'Plain Market Fund',
             picture: 'pie-chart',
             detail: 'Expense ratio 0.1%. Has no cover.',
-            reply: "Yes. You can't control returns, but you can choose what you pay.",
+            reply: 'Yes. You can’t control returns, but you can choose what you pay.',
           },
         ],
         better: 1,
@@ -394,7 +394,7 @@ export const INVESTING_TEEN: Lesson[] = [
     ],
     quiz: [
       {
-        ask: "You hold $3,000 in a fund with a 1% expense ratio. About how much is this year's fee?",
+        ask: 'You hold $3,000 in a fund with a 1% expense ratio. About how much is this year’s fee?',
         sum: '3000 * 1 / 100',
         right: {
           text: '$30',
@@ -427,7 +427,7 @@ export const INVESTING_TEEN: Lesson[] = [
         },
         wrong: [
           {
-            text: "Pick next year's biggest winners",
+            text: 'Pick next year’s biggest winners',
             why: 'That is what an actively managed fund attempts.',
           },
           {
@@ -439,7 +439,7 @@ export const INVESTING_TEEN: Lesson[] = [
       {
         ask: 'Why does a small yearly fee matter so much over decades?',
         right: {
-          text: "What it takes can't keep growing",
+          text: 'What it takes can’t keep growing',
           why: 'Yes. You lose the fee and everything it would have earned.',
         },
         wrong: [
@@ -449,7 +449,7 @@ export const INVESTING_TEEN: Lesson[] = [
           },
           {
             text: 'It is all due at the end',
-            why: "It comes out a little at a time, which is why it's easy to miss.",
+            why: 'It comes out a little at a time, which is why it’s easy to miss.',
           },
         ],
       },
@@ -485,16 +485,16 @@ export const INVESTING_TEEN: Lesson[] = [
       {
         kind: 'story',
         mood: 'surprised',
-        say: "It's midnight, and the chat has discovered MoonFerret coin. It is up 400%. Someone's cousin is pricing boats. I checked what MoonFerret does, and it appears to be a picture of a ferret.",
+        say: 'It’s midnight, and the chat has discovered MoonFerret coin. It is up 400%. Someone’s cousin is pricing boats. I checked what MoonFerret does, and it appears to be a picture of a ferret.',
         pictures: ['chat', 'chart-up'],
       },
       {
         kind: 'choose',
         mood: 'thinking',
-        say: "You have $100 and a strong feeling of being left out. I know the feeling. What's your move in this invented story?",
+        say: 'You have $100 and a strong feeling of being left out. I know the feeling. What’s your move in this invented story?',
         options: [
           {
-            label: "Buy before it's too late",
+            label: 'Buy before it’s too late',
             picture: 'cart',
             outcome:
               'It climbs for a day. Then the early buyers sell, and your $100 is $18. Plenty of smart people have had that week.',
@@ -529,7 +529,7 @@ export const INVESTING_TEEN: Lesson[] = [
         groups: ['Good sign', 'Red flag'],
         items: [
           {
-            label: '"Guaranteed 30% a month"',
+            label: '“Guaranteed 30% a month”',
             picture: 'percent',
             group: 1,
             why: 'High returns with no risk is the classic promise of a fraud.',
@@ -541,7 +541,7 @@ export const INVESTING_TEEN: Lesson[] = [
             why: 'You can read how it might go wrong before you decide.',
           },
           {
-            label: '"Only until midnight"',
+            label: '“Only until midnight”',
             picture: 'clock',
             group: 1,
             why: 'A deadline is there to stop you from checking.',
@@ -566,7 +566,7 @@ export const INVESTING_TEEN: Lesson[] = [
         ask: 'Your feed is full of people who got rich on one coin. What is missing?',
         right: {
           text: 'The people who lost and stayed quiet',
-          why: "Yes. Without them, you can't judge the odds.",
+          why: 'Yes. Without them, you can’t judge the odds.',
         },
         wrong: [
           {
@@ -595,7 +595,7 @@ export const INVESTING_TEEN: Lesson[] = [
         ask: 'A creator urges followers to buy a tiny stock. Which question helps you most?',
         right: {
           text: 'Are they paid, or holding it?',
-          why: "Yes. If your purchase makes them money, their advice isn't neutral.",
+          why: 'Yes. If your purchase makes them money, their advice isn’t neutral.',
         },
         wrong: [
           {
@@ -612,7 +612,7 @@ export const INVESTING_TEEN: Lesson[] = [
         ask: 'A price has tripled in a week. What does that prove?',
         right: {
           text: 'Recent buyers paid more',
-          why: "Yes, and that's all. It says nothing certain about next week.",
+          why: 'Yes, and that’s all. It says nothing certain about next week.',
         },
         wrong: [
           { text: 'It will keep on rising', why: 'A fast climb can reverse just as fast.' },

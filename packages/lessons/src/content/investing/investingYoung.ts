@@ -37,7 +37,7 @@ export const INVESTING_YOUNG: Lesson[] = [
       {
         kind: 'story',
         mood: 'kind',
-        say: "Some seeds do not come up. I hope mine will, but I can't be sure. That is how it goes with seeds.",
+        say: 'Some seeds do not come up. I hope mine will, but I can’t be sure. That is how it goes with seeds.',
         pictures: ['sprout', 'storm', 'sun'],
       },
       {
@@ -106,7 +106,7 @@ export const INVESTING_YOUNG: Lesson[] = [
         right: {
           text: 'They hope to have more later',
           picture: 'sprout',
-          why: "That's it. They wait and hope that it grows.",
+          why: 'That’s it. They wait and hope that it grows.',
         },
         wrong: [
           {
@@ -117,7 +117,7 @@ export const INVESTING_YOUNG: Lesson[] = [
           {
             text: 'To give a gift',
             picture: 'gift',
-            why: "Gifts are kind. But we don't give them to get more back.",
+            why: 'Gifts are kind. But we don’t give them to get more back.',
           },
         ],
       },
@@ -137,7 +137,7 @@ export const INVESTING_YOUNG: Lesson[] = [
           {
             text: 'Yes, if he wishes',
             picture: 'star',
-            why: "A wish is nice. It can't keep the bugs away!",
+            why: 'A wish is nice. It can’t keep the bugs away!',
           },
         ],
       },
@@ -166,7 +166,7 @@ export const INVESTING_YOUNG: Lesson[] = [
         right: {
           text: 'Spending it today',
           picture: 'cart',
-          why: "Yes. That dollar is busy, so she can't spend it now.",
+          why: 'Yes. That dollar is busy, so she can’t spend it now.',
         },
         wrong: [
           {
@@ -213,7 +213,7 @@ export const INVESTING_YOUNG: Lesson[] = [
         picture: 'eggs',
         target_cents: 75,
         pieces: ['nickel', 'dime', 'quarter'],
-        after: "That's it! And Pickle may lay more next week.",
+        after: 'That’s it! And Pickle may lay more next week.',
       },
       {
         kind: 'story',
@@ -358,7 +358,7 @@ export const INVESTING_YOUNG: Lesson[] = [
       {
         kind: 'story',
         mood: 'happy',
-        say: "Moose has a plan. If I help pay, I get to own a bit of his shop! That bit is called a share. No, I can't eat it. I asked.",
+        say: 'Moose has a plan. If I help pay, I get to own a bit of his shop! That bit is called a share. No, I can’t eat it. I asked.',
         pictures: ['shop', 'pie-chart'],
         caption: 'A share is a small part of a business.',
       },
