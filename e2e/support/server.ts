@@ -1,0 +1,36 @@
+import { fileURLToPath } from 'node:url';
+
+import type { Config } from '../../apps/api/src/config';
+import { webApp } from '../../apps/api/src/hosting/webApp';
+import { startTestApi, type TestApi } from '../../apps/api/src/testing/testApi';
+
+export interface Server extends TestApi {
+  origin: string;
+}
+
+/** Like the clock on a device, this one runs on from wherever it is set. */
+function keepRunning(state: TestApi['state']): void {
+  let offset = state.now - Date.now();
+  Object.defineProperty(state, 'now', {
+    get: () => Date.now() + offset,
+    set: (now: number) => (offset = now - Date.now()),
+  });
+}
+
+/** The real API on an empty database, serving the built web app on a free port. */
+export async function startServer(config?: Partial<Config>): Promise<Server> {
+  const api = await startTestApi(config);
+  keepRunning(api.state);
+  await api.app.register(webApp, {
+    root: fileURLToPath(new URL('../../dist/web', import.meta.url)),
+  });
+  const origin = await api.app.listen({ host: '127.0.0.1', port: 0 });
+  return {
+    ...api,
+    origin,
+    stop: () => {
+      api.app.server.closeAllConnections();
+      return api.stop();
+    },
+  };
+}
