@@ -19,6 +19,9 @@ const config: ExpoConfig = {
     supportsTablet: true,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -28,9 +31,9 @@ const config: ExpoConfig = {
       backgroundColor: PAGE_COLOR,
     },
     // Libraries and the project template ask for these; the app uses none of them.
+    // WRITE_EXTERNAL_STORAGE stays: up to Android 9, the picker cannot take a photo without it.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
@@ -39,6 +42,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/brand/favicon.png', lang: 'en-US' },
+  // The router cuts this prefix from any path, so no route's name may start with "app".
   experiments: { typedRoutes: true, baseUrl: '/app' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],

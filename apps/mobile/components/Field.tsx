@@ -63,11 +63,12 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.controlOutline,
     backgroundColor: colors.input,
+    outlineOffset: -1,
     color: colors.text,
     fontFamily: fonts.medium,
     fontSize: textStyles.body.fontSize,
   },
   multiline: { minHeight: size.field * 2.5, textAlignVertical: 'top' },
   focused: { borderColor: colors.green },
-  invalid: { borderColor: colors.red },
+  invalid: { borderColor: colors.red, outlineColor: colors.red },
 }));

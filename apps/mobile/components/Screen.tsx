@@ -68,6 +68,7 @@ export function Screen({
               ref={scrollRef}
               // A page of text alone must still scroll from a keyboard.
               tabIndex={0}
+              style={styles.scroller}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[contentInsets, styles.content, contentStyle]}
               refreshControl={
@@ -96,6 +97,7 @@ export function Screen({
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
   fill: { flex: 1 },
+  scroller: { outlineOffset: -2 },
   content: { gap: space.lg },
   footer: { ...pageColumn, gap: space.sm, paddingTop: space.md },
 }));

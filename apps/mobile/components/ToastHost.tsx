@@ -44,21 +44,23 @@ function ToastCard({ message }: MessageComponentProps): ReactElement {
   return (
     <View style={styles.column}>
       <Rise key={text} style={styles.toast}>
-        <Icon size={size.icon} color={colors[tone]} />
-        <Text role="alert" variant="rowTitle" style={styles.text}>
-          {text}
-        </Text>
-        {action && (
-          <Button
-            variant="quiet"
-            label={action.label}
-            style={styles.action}
-            onPress={() => {
-              toast.hide();
-              action.onPress();
-            }}
-          />
-        )}
+        <Icon size={size.icon} color={colors[tone]} style={styles.icon} />
+        <View style={styles.body}>
+          <Text role="alert" variant="rowTitle" maxFontSizeMultiplier={1.6} style={styles.text}>
+            {text}
+          </Text>
+          {action && (
+            <Button
+              variant="quiet"
+              label={action.label}
+              style={styles.action}
+              onPress={() => {
+                toast.hide();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
         <IconButton plain icon={X} tone="secondary" label="Dismiss" onPress={toast.hide} />
       </Rise>
     </View>
@@ -78,6 +80,15 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.raised,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
-  text: { flex: 1, marginLeft: space.md, paddingVertical: space.sm },
-  action: { maxWidth: '40%', paddingHorizontal: space.sm },
+  icon: { flexShrink: 0 },
+  // The action drops under a message that needs the whole line.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginLeft: space.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, padding: space.sm },
+  action: { paddingHorizontal: space.sm },
 }));

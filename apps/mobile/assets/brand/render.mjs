@@ -8,7 +8,7 @@ const CLEAR = '#00000000';
 // `share` is how much of the picture the drawing takes. Android crops a third of its icon.
 const PICTURES = [
   { file: 'icon.png', side: 1024, share: 1, background: PAGE },
-  { file: 'adaptive-icon.png', side: 1024, share: 0.75, background: CLEAR },
+  { file: 'adaptive-icon.png', side: 1024, share: 0.6875, background: CLEAR },
   { file: 'splash.png', side: 768, share: 0.875, background: CLEAR },
   { file: 'favicon.png', side: 96, share: 1, background: PAGE },
 ];
