@@ -36,7 +36,7 @@
         scrollbar-color: #868686 transparent;
       }
       /* A green with a contrast of 3 or more on both themes. */
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #12934f;
         outline-offset: 2px;
       }
