@@ -20,5 +20,7 @@ export interface LedgerTables {
     undone_at: Instant | null;
     created_at: Instant;
   };
-  badges: { user_id: string; tier: BadgeTier; earned_at: Instant };
+  badges: { user_id: string; tier: BadgeTier; goal_id: string | null; earned_at: Instant };
+  /** A reached goal that this kid has not yet celebrated. */
+  celebrations: { user_id: string; goal_id: string };
 }

@@ -24,7 +24,16 @@ export const createLedger: Migration = async (db) => {
     .createTable('badges')
     .addColumn('user_id', 'text', belongsTo('users'))
     .addColumn('tier', 'text', required)
+    .addColumn('goal_id', 'text')
     .addColumn('earned_at', 'text', required)
     .addPrimaryKeyConstraint('badges_once', ['user_id', 'tier'])
     .execute();
+
+  await db.schema
+    .createTable('celebrations')
+    .addColumn('user_id', 'text', belongsTo('users'))
+    .addColumn('goal_id', 'text', belongsTo('goals'))
+    .addPrimaryKeyConstraint('celebrations_once', ['user_id', 'goal_id'])
+    .execute();
+  await addIndex(db, 'celebrations', ['goal_id']);
 };
