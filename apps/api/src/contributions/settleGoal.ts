@@ -2,6 +2,7 @@ import { badgeEarnedAt, instantOf, statusByTotals, type Badge } from '@ksg/core'
 
 import type { VisibleGoal } from '../access/goalAccess';
 import type { Tx } from '../db/database';
+import { freshInviteCode } from '../goals/inviteCode';
 import { notifyParents } from '../notices/notifyParents';
 
 export interface SettledGoal {
@@ -74,10 +75,13 @@ export async function settleGoal(tx: Tx, locked: VisibleGoal, now: number): Prom
     await tx.deleteFrom('celebrations').where('goal_id', '=', goal.id).execute();
   }
 
-  const { status, reached_at, counted_at } = goal;
+  if (goal.status !== 'active') goal.invite_code = null;
+  else if (goal.type === 'group') goal.invite_code ??= await freshInviteCode(tx);
+
+  const { status, reached_at, counted_at, invite_code } = goal;
   await tx
     .updateTable('goals')
-    .set({ status, reached_at, counted_at })
+    .set({ status, reached_at, counted_at, invite_code })
     .where('id', '=', goal.id)
     .execute();
   return { goal, badge };
