@@ -1,1 +1,4 @@
+export * from './age';
+export * from './consent';
+export * from './schemas';
 export * from './types';
