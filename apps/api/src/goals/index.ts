@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { goalRoutes } from './routes';
 
-export const goals: Feature = { routes: [] };
+export const goals: Feature = { routes: goalRoutes };
