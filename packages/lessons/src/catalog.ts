@@ -1,4 +1,5 @@
 import { CREDIT_LESSONS } from './content/credit';
+import { EARNING_LESSONS } from './content/earning';
 import { INVESTING_LESSONS } from './content/investing';
 import { RISK_LESSONS } from './content/risk';
 import { SAVING_LESSONS } from './content/saving';
@@ -7,6 +8,7 @@ import type { Lesson } from './types';
 /** Every lesson, topic by topic. Within a topic and band they are in teaching order. */
 export const LESSONS: readonly Lesson[] = [
   ...SAVING_LESSONS,
+  ...EARNING_LESSONS,
   ...INVESTING_LESSONS,
   ...CREDIT_LESSONS,
   ...RISK_LESSONS,
