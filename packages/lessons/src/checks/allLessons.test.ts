@@ -2,6 +2,7 @@ import { BANDS } from '@ksg/core';
 import { describe, expect, it } from 'vitest';
 
 import { LESSONS, lessonById } from '../catalog';
+import { TOPICS } from '../types';
 import { allTextOf } from './lessonText';
 import { fiveWordRuns, overlap, wordsIn } from './reading';
 
@@ -46,9 +47,14 @@ describe('the catalog', () => {
 });
 
 describe.each(BANDS)('ages %s', (band) => {
-  const questions = LESSONS.filter((lesson) => lesson.band === band).flatMap((lesson) =>
+  const lessons = LESSONS.filter((lesson) => lesson.band === band);
+  const questions = lessons.flatMap((lesson) =>
     lesson.quiz.map((question) => ({ ...question, id: lesson.id })),
   );
+
+  it.each(TOPICS)('has at least four lessons on %s', (topic) => {
+    expect(lessons.filter((lesson) => lesson.topic === topic).length).toBeGreaterThanOrEqual(4);
+  });
 
   it.each([
     ['longest', (right, wrong) => right.length > wrong.length],
@@ -57,8 +63,6 @@ describe.each(BANDS)('ages %s', (band) => {
     const giveaways = questions
       .filter(({ right, wrong }) => wrong.every((choice) => beats(right.text, choice.text)))
       .map(({ id, right }) => `${id}: ${right.text}`);
-    expect(giveaways.length / Math.max(questions.length, 1), giveaways.join('\n')).toBeLessThan(
-      0.4,
-    );
+    expect(giveaways.length / questions.length, giveaways.join('\n')).toBeLessThan(0.4);
   });
 });
