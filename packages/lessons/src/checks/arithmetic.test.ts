@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { canMake, evaluate, falseEquationsIn, numbersIn } from './arithmetic';
+import { evaluate, falseEquationsIn, fewestPieces, numbersIn } from './arithmetic';
 
 describe('evaluate', () => {
   it.each([
@@ -42,6 +42,6 @@ it('reads numbers as they are written', () => {
   expect(numbersIn('$1,250.50, then 40¢ for 3 weeks.')).toEqual([1250.5, 40, 3]);
 });
 
-it('knows which amounts a set of pieces can make', () => {
-  expect([30, 45, 15].map((target) => canMake(target, [25, 10]))).toEqual([true, true, false]);
+it('finds the fewest pieces for an amount, even when the largest does not fit', () => {
+  expect([30, 45, 15].map((target) => fewestPieces(target, [25, 10]))).toEqual([3, 3, Infinity]);
 });

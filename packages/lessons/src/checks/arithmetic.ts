@@ -74,12 +74,14 @@ export function falseEquationsIn(text: string): string[] {
     .map(([statement]) => statement);
 }
 
-/** Whether any number of each piece can make the target exactly. */
-export function canMake(target: number, pieces: number[]): boolean {
-  const reachable = new Set([0]);
-  // A Set's iterator also visits what is added along the way.
-  for (const amount of reachable) {
-    for (const piece of pieces) if (amount + piece <= target) reachable.add(amount + piece);
+/** The fewest pieces that make the target exactly, or Infinity when none do. */
+export function fewestPieces(target: number, pieces: number[]): number {
+  const counts = new Map([[0, 0]]);
+  // A Map's iterator also visits what is added along the way, so this searches breadth first.
+  for (const [amount, count] of counts) {
+    for (const next of pieces.map((piece) => amount + piece)) {
+      if (next <= target && !counts.has(next)) counts.set(next, count + 1);
+    }
   }
-  return reachable.has(target);
+  return counts.get(target) ?? Infinity;
 }

@@ -2,7 +2,7 @@ import { MONEY_PIECES } from '@ksg/core';
 import { describe, expect, it } from 'vitest';
 
 import { LESSONS } from '../catalog';
-import { canMake, evaluate, falseEquationsIn, numbersIn, sameFigure } from './arithmetic';
+import { evaluate, falseEquationsIn, fewestPieces, numbersIn, sameFigure } from './arithmetic';
 import { allTextOf, choicesOf, playThroughOf, proseOf } from './lessonText';
 import { readingGrade, wordsIn } from './reading';
 
@@ -45,7 +45,7 @@ const CARD_CHECKS = {
     expectCents(card.target_cents, 1, 'target');
     expectDistinct(card.pieces, 'pieces');
     const pieces = card.pieces.map((piece) => MONEY_PIECES[piece]);
-    expect(canMake(card.target_cents, pieces), 'the pieces make the target').toBe(true);
+    expectBetween(fewestPieces(card.target_cents, pieces), 1, 10, 'pieces to reach the target');
   },
   compare(card) {
     expectDistinct(

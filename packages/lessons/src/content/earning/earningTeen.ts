@@ -163,7 +163,7 @@ export const EARNING_TEEN: Lesson[] = [
       {
         kind: 'story',
         mood: 'happy',
-        say: 'Theo has two offers for a four-hour Saturday shift, both with made-up wages. The mall pays $17 an hour. The corner bakery pays $15. He considers the matter closed. I would like to see a map first.',
+        say: 'Emeka has two offers for a four-hour Saturday shift, both with made-up wages. The mall pays $17 an hour. The corner bakery pays $15. He considers the matter closed. I would like to see a map first.',
         pictures: ['shop', 'bread', 'bus'],
       },
       {

@@ -126,7 +126,7 @@ export const EARNING_YOUNG: Lesson[] = [
           {
             text: 'The card makes it',
             picture: 'card',
-            why: 'It looks like magic! But a card can not make money.',
+            why: 'It looks like magic! But a card cannot make money.',
           },
           {
             text: 'From the store',
@@ -185,7 +185,7 @@ export const EARNING_YOUNG: Lesson[] = [
             mood: 'surprised',
           },
           {
-            label: 'Read a cook book',
+            label: 'Read a cookbook',
             picture: 'book',
             outcome: 'Oh! It says one spoon of salt. I used one cup.',
             mood: 'thinking',

@@ -177,11 +177,11 @@ export const RISK_MIDDLE: Lesson[] = [
       {
         kind: 'count',
         mood: 'thinking',
-        say: 'Crunch. Milo’s repair is $300, and the plan pays all but his $25 deductible. Count out what the plan pays.',
+        say: 'Crunch. This year it’s only a dent, and Milo’s repair is $90. He pays his $25 deductible. Count out what the plan pays.',
         picture: 'tools',
-        target_cents: 27500,
+        target_cents: 6500,
         pieces: ['five', 'ten', 'twenty'],
-        after: 'The plan pays $275. It’s still a bad day for Milo, but a much cheaper one.',
+        after: 'The plan pays $65. It’s still a bad day for Milo, but a much cheaper one.',
       },
       {
         kind: 'sort',

@@ -259,7 +259,7 @@ export const SAVING_MIDDLE: Lesson[] = [
   },
 
   {
-    id: 'saving-your-money-goes-out',
+    id: 'saving-why-a-bank-pays',
     band: '10-13',
     topic: 'saving',
     title: 'Why Would a Bank Pay You?',

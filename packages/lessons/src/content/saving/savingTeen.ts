@@ -12,7 +12,7 @@ export const SAVING_TEEN: Lesson[] = [
       {
         kind: 'story',
         mood: 'thinking',
-        say: 'On Sunday night, Jordan is a person who saves for a car. On Friday night, Jordan is a person who orders wings for the table. They have never met, but they share a paycheck.',
+        say: 'On Sunday night, Casey is a person who saves for a car. On Friday night, Casey is a person who orders wings for the table. They have never met, but they share a paycheck.',
         pictures: ['car', 'paycheck', 'friends'],
       },
       {
@@ -164,7 +164,7 @@ export const SAVING_TEEN: Lesson[] = [
       {
         kind: 'story',
         mood: 'thinking',
-        say: 'Imani has $400 from a summer of washing dogs, and she wants to park it somewhere. Every bank ad shows the APY, the percent your money earns in a year. The fees are in type that only a squirrel could read.',
+        say: 'Yara has $400 from a summer of washing dogs, and she wants to park it somewhere. Every bank ad shows the APY, the percent your money earns in a year. The fees are in type that only a squirrel could read.',
         pictures: ['dog', 'bank', 'magnifier'],
         caption: 'APY: annual percentage yield',
       },

@@ -396,7 +396,7 @@ export const SPENDING_YOUNG: Lesson[] = [
           {
             text: 'Just those shoes',
             picture: 'shoes',
-            why: 'That is big talk. They can not make each kid the fastest!',
+            why: 'That is big talk. They cannot make each kid the fastest!',
           },
           {
             text: 'Seeing the ad again',
@@ -406,22 +406,22 @@ export const SPENDING_YOUNG: Lesson[] = [
         ],
       },
       {
-        ask: 'A game pops up a box that says, “Buy now!” What do you do?',
+        ask: 'An ad shows a toy car with a big track. How can you tell if the track comes too?',
         right: {
-          text: 'Ask a grown-up',
-          picture: 'grown-up',
-          why: 'Yes. That tap could cost real money.',
+          text: 'Check the box',
+          picture: 'magnifier',
+          why: 'Yes. The box says what is inside. A grown-up can help you read it.',
         },
         wrong: [
           {
-            text: 'Tap it fast',
-            picture: 'game',
-            why: 'It wants you to rush. You can take your time.',
+            text: 'Trust the ad',
+            picture: 'megaphone',
+            why: 'Ads can show things that cost extra.',
           },
           {
-            text: 'Go get a card to pay',
-            picture: 'card',
-            why: 'A card spends real money, so check with a grown-up first.',
+            text: 'Buy it and hope',
+            picture: 'cart',
+            why: 'You would find out, but your money would be spent.',
           },
         ],
       },
