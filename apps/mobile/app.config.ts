@@ -71,6 +71,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-apple-authentication',
     './plugins/withLocalNoticesOnly',
+    './plugins/withDatePickerFix',
   ],
 };
 

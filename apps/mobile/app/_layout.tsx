@@ -3,6 +3,8 @@ import { useEffect, type ReactElement } from 'react';
 import { AppFrame } from '@/components/AppFrame';
 import { SessionProvider } from '@/components/family/SessionProvider';
 import { useSession } from '@/hooks/useSession';
+// Registers the erasing of photos at sign-out, even if no photo has been shown yet.
+import '@/lib/photos/photoStore';
 import { restoreSession } from '@/lib/session/session';
 
 export default function RootLayout(): ReactElement {

@@ -1,0 +1,26 @@
+import { centsToNextStep, formatCents, REVEAL_STEPS, type Goal } from '@ksg/core';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+
+export function NextPiece({ goal }: { goal: Goal }): ReactElement {
+  const { colors } = useTheme();
+  const cents = centsToNextStep(goal.total_cents, goal.target_cents);
+  const what = goal.reveal_step === REVEAL_STEPS - 1 ? 'the whole picture' : 'the next piece';
+  return (
+    <View style={styles.line}>
+      <Sparkles size={16} color={colors.green} />
+      <Text variant="rowTitle" style={styles.words}>
+        {`${formatCents(cents)} more to see ${what}`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flexShrink: 1 },
+});
