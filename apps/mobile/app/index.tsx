@@ -1,9 +1,10 @@
+import type { Role } from '@ksg/core';
 import { router, useFocusEffect, type Href } from 'expo-router';
 import { useCallback } from 'react';
 import { useSession } from '@/hooks/useSession';
 import { takeNextStop } from '@/lib/session/nextStop';
 
-const FIRST_SCREENS: Record<string, Href> = {
+const FIRST_SCREENS: Record<Role, Href> = {
   kid: '/home',
   parent: '/portal',
   member: '/my-groups',
@@ -18,8 +19,9 @@ export default function Index(): null {
   useFocusEffect(
     useCallback(() => {
       if (status === 'pending_approval') return router.replace('/waiting');
-      const stop = takeNextStop();
-      router.replace(FIRST_SCREENS[role ?? ''] ?? (holdsPeople ? '/people' : '/welcome'));
+      if (!role) return router.replace(holdsPeople ? '/people' : '/welcome');
+      router.replace(FIRST_SCREENS[role]);
+      const stop = takeNextStop(role);
       if (stop) router.push(stop);
     }, [role, status, holdsPeople]),
   );

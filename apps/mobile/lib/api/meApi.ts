@@ -6,7 +6,11 @@ export const meApi = baseApi.injectEndpoints({
     getMe: build.query<Me, void>({ query: () => '/me', providesTags: ['Me'] }),
     updateMe: build.mutation<Me, MeChanges>({
       query: (data) => ({ url: '/me', method: 'PATCH', data }),
-      invalidatesTags: ['Me', 'Family', 'Goals', 'Goal', 'History', 'GroupPeople'],
+      async onQueryStarted(_, { dispatch, queryFulfilled }) {
+        const reply = await queryFulfilled.catch(() => undefined);
+        if (reply) dispatch(meApi.util.updateQueryData('getMe', undefined, () => reply.data));
+      },
+      invalidatesTags: ['Family', 'Goals', 'Goal', 'History', 'GroupPeople'],
     }),
   }),
 });

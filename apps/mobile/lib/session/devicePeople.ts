@@ -30,6 +30,6 @@ export function writePeople(people: SignIn[], currentId: string | null): Promise
   return AsyncStorage.setItem(KEY, JSON.stringify(stored));
 }
 
-/** Where a device holds a kid, opening a parent takes that parent's PIN. */
-export const needsPin = (user: User, people: SignIn[]): boolean =>
+/** Such a parent is never left open for whoever picks the device up next. */
+export const sharesWithKid = (user: User, people: SignIn[]): boolean =>
   user.role === 'parent' && people.some((person) => person.user.role === 'kid');

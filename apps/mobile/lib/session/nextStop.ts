@@ -1,14 +1,15 @@
+import type { Role } from '@ksg/core';
 import type { Href } from 'expo-router';
 
-let stop: Href | null = null;
+let next: { role: Role; href: Href } | null = null;
 
-/** Where to go, in place of their first screen, when the next person opens the app. */
-export function setNextStop(href: Href | null): void {
-  stop = href;
+/** A screen to open over the first one, if the next person to open the app has this role. */
+export function setNextStop(role: Role, href: Href): void {
+  next = { role, href };
 }
 
-export function takeNextStop(): Href | null {
-  const taken = stop;
-  stop = null;
-  return taken;
+export function takeNextStop(role: Role): Href | null {
+  const taken = next;
+  next = null;
+  return taken?.role === role ? taken.href : null;
 }

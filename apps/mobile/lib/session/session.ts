@@ -4,7 +4,8 @@ import { erasePersonStorage } from '@/lib/store/personStorage';
 import { keepCache, type SavedCache } from '@/lib/store/savedCache';
 import { makeStore, type AppStore } from '@/lib/store/store';
 import { toast } from '@/lib/toast';
-import { needsPin, readPeople, tokenKey, writePeople } from './devicePeople';
+import { readPeople, sharesWithKid, tokenKey, writePeople } from './devicePeople';
+import { erasePin } from './pin';
 import { secrets } from './secrets';
 
 export interface Session {
@@ -21,7 +22,11 @@ type Cleanup = (userId: string) => unknown;
 let session: Session = { ready: false, people: [], current: null, store: makeStore() };
 let cache: SavedCache | undefined;
 const listeners = new Set<() => void>();
-const cleanups = new Set<Cleanup>([erasePersonStorage, (id) => secrets.remove(tokenKey(id))]);
+const cleanups = new Set<Cleanup>([
+  erasePersonStorage,
+  erasePin,
+  (id) => secrets.remove(tokenKey(id)),
+]);
 
 export const getSession = (): Session => session;
 
@@ -45,7 +50,8 @@ async function change(changes: Partial<Session>): Promise<void> {
   await writePeople(session.people, session.current?.user.id ?? null).catch(() => undefined);
 }
 
-async function forget({ user, token }: SignIn): Promise<boolean> {
+/** Takes someone off this device, and returns whether they had the app open. */
+export async function forget({ user, token }: SignIn): Promise<boolean> {
   const people = session.people.filter((person) => person.token !== token);
   if (people.length === session.people.length) return false;
   const wasOpen = session.current?.token === token;
@@ -80,7 +86,7 @@ export async function restoreSession(): Promise<void> {
   const { people, currentId } = await readPeople();
   const last = people.find(({ user }) => user.id === currentId);
   session = { ...session, people };
-  if (last && !needsPin(last.user, people)) await openPerson(last);
+  if (last && !sharesWithKid(last.user, people)) await openPerson(last);
   else await change({ ready: true });
 }
 
@@ -89,6 +95,8 @@ const endOnServer = (token: string): void =>
 
 export async function signInWith({ token, user }: SignIn): Promise<void> {
   await secrets.set(tokenKey(user.id), token);
+  // Signing in afresh is the way back from a forgotten PIN.
+  await erasePin(user.id);
   const earlier = session.people.find((person) => person.user.id === user.id);
   if (earlier && earlier.token !== token) endOnServer(earlier.token);
   const person = { token, user };

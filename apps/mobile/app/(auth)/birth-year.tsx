@@ -1,0 +1,1 @@
+export { BirthYear as default } from '@/components/auth/BirthYear';

@@ -1,0 +1,1 @@
+export { Household as default } from '@/components/family/Household';

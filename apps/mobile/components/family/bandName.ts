@@ -1,0 +1,3 @@
+import type { Band } from '@ksg/core';
+
+export const bandName = (band: Band): string => `Ages ${band.replace('-', '–')}`;
