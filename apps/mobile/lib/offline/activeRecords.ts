@@ -1,0 +1,109 @@
+import type { EntryReply, Goal, KidStats } from '@ksg/core';
+import { randomUUID } from 'expo-crypto';
+import { baseApi, type Credentials } from '@/lib/api/baseApi';
+import { isApiFailure } from '@/lib/api/failure';
+import { meApi } from '@/lib/api/meApi';
+import { getSession, onSignOut, saveCacheNow, watchSession } from '@/lib/session/session';
+import type { AppStore } from '@/lib/store/store';
+import { toast } from '@/lib/toast';
+import { deviceDatabase } from './database';
+import { diskFor } from './disk';
+import type { FinishedLesson, Queued } from './queued';
+import { openRecords, type Records } from './records';
+
+export interface LessonReply {
+  coins_earned: number;
+  stats: KidStats;
+}
+
+type LessonListener = (lesson: FinishedLesson, reply: LessonReply) => void;
+
+const { post } = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    post: build.mutation<unknown, { url: string; data?: object }>({
+      query: (request) => ({ ...request, method: 'POST' }),
+    }),
+  }),
+}).endpoints;
+
+const lessonListeners = new Set<LessonListener>();
+const opened = new WeakMap<Credentials, Records>();
+let active: { store: AppStore; records: Records } | undefined;
+let closing: Promise<void> | undefined;
+
+async function refreshAfter({ dispatch }: AppStore, job: Queued, reply: unknown): Promise<void> {
+  if (job.type === 'entry') {
+    const mayHaveBadge = (reply as EntryReply).goal.status === 'reached';
+    dispatch(baseApi.util.invalidateTags(mayHaveBadge ? ['GroupPeople', 'Me'] : ['GroupPeople']));
+  } else if (job.type === 'lesson') {
+    const { stats } = reply as LessonReply;
+    dispatch(meApi.util.updateQueryData('getMe', undefined, (me) => ({ ...me, stats })));
+    for (const listener of lessonListeners) listener(job.lesson, reply as LessonReply);
+    await saveCacheNow();
+    dispatch(baseApi.util.invalidateTags(['Me', 'Lessons', 'Assignments']));
+  }
+}
+
+function open(store: AppStore): Records {
+  const credentials = store.dispatch((_dispatch, _getState, extra) => extra);
+  const records = openRecords({
+    disk: diskFor(deviceDatabase(), credentials.userId),
+    newId: randomUUID(),
+    post: async (url, data) => {
+      const result = await store.dispatch(post.initiate({ url, data }, { track: false }));
+      if (!result.error) return { data: result.data };
+      if (isApiFailure(result.error)) return { error: result.error };
+      throw result.error;
+    },
+    onSent: (job, reply) => refreshAfter(store, job, reply),
+    onUndoRefused: ({ message }) => toast.error(`That entry can’t be undone. ${message}`),
+  });
+  opened.set(credentials, records);
+  return records;
+}
+
+function followSession(): void {
+  const { current, store } = getSession();
+  if (active?.store === store) return;
+  closing = active?.records.close() ?? closing;
+  active = current ? { store, records: open(store) } : undefined;
+}
+
+watchSession(followSession);
+followSession();
+
+// The queue stays, and is sent when the person signs in again.
+onSignOut(async (userId) => {
+  await closing;
+  await diskFor(deviceDatabase(), userId).eraseCache();
+});
+
+/** The records of the person whom a store's calls are made as. `extra` is its thunks' argument. */
+export function recordsOf(extra: unknown): Records {
+  const records = opened.get(extra as Credentials);
+  if (!records) throw new Error('Nobody is signed in.');
+  return records;
+}
+
+/** Shows a goal that the API has just returned, without waiting for the next refresh. */
+export const keepGoal = async (goal: Goal): Promise<void> => active?.records.cache.keepGoal(goal);
+
+export const forgetGoal = async (id: string): Promise<void> => active?.records.cache.forgetGoal(id);
+
+/** Resolves once the lesson is on disk, and rejects if it could not be written. */
+export async function queueLesson(lesson: FinishedLesson): Promise<void> {
+  await active?.records.queue.add({ type: 'lesson', lesson });
+}
+
+/** The listener hears of a lesson that the API has, just before it leaves the queue. */
+export function onLessonSent(listener: LessonListener): () => void {
+  lessonListeners.add(listener);
+  return () => lessonListeners.delete(listener);
+}
+
+/** For a deleted account, whose entries can never be sent. */
+export async function eraseQueue(userId: string): Promise<void> {
+  await diskFor(deviceDatabase(), userId)
+    .eraseQueue()
+    .catch(() => undefined);
+}
