@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { loadPhoto, readyPhoto } from '@/lib/photos/photoStore';
 import { useSignIn } from './useSession';
 
+const AHEAD_DELAY_MS = 1000;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 30_000;
 
@@ -31,4 +32,22 @@ export function usePhoto(path: string | null, size: PhotoSize): string | undefin
 
   if (!path) return undefined;
   return readyPhoto(person.user.id, path, size) ?? readyPhoto(person.user.id, path, 'card');
+}
+
+/** Fetches card photos one by one behind the screen, so that they are there to scroll to, offline too. */
+export function usePhotosAhead(paths: (string | null)[]): void {
+  const person = useSignIn();
+  const wanted = paths.filter(Boolean).join(' ');
+  useEffect(() => {
+    const waiting = wanted ? wanted.split(' ') : [];
+    const start = setTimeout(async () => {
+      for (let path; (path = waiting.shift());) {
+        if (!(await loadPhoto(person, path, 'card'))) return;
+      }
+    }, AHEAD_DELAY_MS);
+    return () => {
+      clearTimeout(start);
+      waiting.length = 0;
+    };
+  }, [person, wanted]);
 }

@@ -1,4 +1,4 @@
-import { dayIn, goalProgress, type Day, type Goal } from '@ksg/core';
+import { dayIn, firstName, goalProgress, type Day, type Goal } from '@ksg/core';
 
 import type { VisibleGoal } from '../access/goalAccess';
 import { photoPath } from '../photos/queries';
@@ -11,7 +11,8 @@ export function presentGoal(
   return {
     id: goal.id,
     owner_id: goal.owner_id,
-    owner_name: goal.owner_name,
+    owner_name: goal.relation === 'member' ? firstName(goal.owner_name) : goal.owner_name,
+    owner_family_id: goal.owner_family_id,
     type: goal.type,
     name: goal.name,
     photo_path: goal.photo_id && photoPath(goal.photo_id),

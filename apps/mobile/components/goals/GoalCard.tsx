@@ -75,7 +75,7 @@ export function GoalCard<Shown extends CardGoal>({
               label={addLabel}
               aria-label={`${addLabel} to ${goal.name}`}
               icon={Plus}
-              variant="secondary"
+              variant={compact ? 'secondary' : 'primary'}
               onPress={() => onAdd(goal)}
             />
           )}

@@ -59,7 +59,7 @@ export function GoalPicture({
         <View style={styles.layers}>
           {!!source && <RevealCanvas source={source} step={step} sweeping={!!sweep} {...frame} />}
           {!small && (step < REVEAL_STEPS || sweep) && (
-            <StepMarks {...frame} towardNext={percent / PERCENT_PER_STEP - step} />
+            <StepMarks {...frame} step={step} towardNext={percent / PERCENT_PER_STEP - step} />
           )}
           {sweep && (
             <View key={percent} style={styles.layers}>

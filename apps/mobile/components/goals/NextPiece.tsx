@@ -16,11 +16,12 @@ export function NextPiece({ goal }: { goal: Goal }): ReactElement {
       <Text variant="rowTitle" style={styles.words}>
         {`${formatCents(cents)} more to see ${what}`}
       </Text>
+      <Text variant="caption" tone="secondary">{`${goal.reveal_step} of ${REVEAL_STEPS}`}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flexShrink: 1 },
+  words: { flex: 1 },
 });

@@ -10,13 +10,14 @@ const MARKS = Array.from({ length: REVEAL_STEPS - 1 }, (_, index) => index + 1);
 
 type Props = {
   height: number;
+  step: number;
   level: SharedValue<number>;
   /** How far the next piece is saved for, from 0 to 1. */
   towardNext: number;
 };
 
 /** The scale of a measuring jar, and its waterline, which fills toward the next piece. */
-export function StepMarks({ height, level, towardNext }: Props): ReactElement {
+export function StepMarks({ height, step, level, towardNext }: Props): ReactElement {
   const band = height / REVEAL_STEPS;
   const rising = useAnimatedStyle(() => ({
     opacity: Math.min(1, REVEAL_STEPS - level.get()),
@@ -27,6 +28,9 @@ export function StepMarks({ height, level, towardNext }: Props): ReactElement {
   }));
   return (
     <>
+      {MARKS.filter((mark) => mark < REVEAL_STEPS - step).map((mark) => (
+        <View key={mark} style={[styles.seam, { top: mark * band }]} />
+      ))}
       {MARKS.map((mark) => (
         <View
           key={mark}
@@ -48,6 +52,13 @@ const styles = StyleSheet.create({
     height: 2,
     borderRadius: radius.pill,
     backgroundColor: revealColors.mark,
+  },
+  seam: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: revealColors.seam,
   },
   half: { width: space.card },
   waterline: {

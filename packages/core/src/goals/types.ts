@@ -20,6 +20,8 @@ export interface Goal extends GoalProgress {
   id: string;
   owner_id: string;
   owner_name: string;
+  /** That family's plan governs the goal. */
+  owner_family_id: string | null;
   type: GoalType;
   name: string;
   photo_path: string | null;

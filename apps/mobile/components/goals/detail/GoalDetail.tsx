@@ -1,0 +1,63 @@
+import { entryKindsFor } from '@ksg/core';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Gift from 'lucide-react-native/icons/gift';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { useEntrySheet } from '@/hooks/useEntrySheet';
+import { useGoalActions } from '@/hooks/useGoalActions';
+import type { ShownGoal } from '@/hooks/useGoals';
+import { useMe } from '@/hooks/useMe';
+import { useWriteGuard } from '@/hooks/useWriteGuard';
+import { GoalMenu } from './GoalMenu';
+import { GoalOverview } from './GoalOverview';
+
+type Props = { goal: ShownGoal; live: boolean; onRefresh: () => void };
+
+export function GoalDetail({ goal, live, onRefresh }: Props): ReactElement {
+  const { role } = useMe().user;
+  const guard = useWriteGuard();
+  const actions = useGoalActions(goal);
+  const entry = useEntrySheet();
+  const kinds = goal.status === 'active' ? entryKindsFor(goal, role) : [];
+  const [usualKind] = kinds;
+  const owned = goal.relation === 'owner';
+
+  const recordButton = usualKind && (
+    <Button
+      label={usualKind === 'gift' ? 'Record a gift' : 'Add savings'}
+      icon={usualKind === 'gift' ? Gift : Plus}
+      onPress={() => entry.open(goal, usualKind)}
+    />
+  );
+  const restoreButton = owned && goal.status === 'archived' && (
+    <Button
+      label="Restore goal"
+      icon={ArchiveRestore}
+      loading={actions.busy}
+      onPress={() => guard(actions.restore)}
+    />
+  );
+  const canTakeOut = kinds.includes('take_out') && goal.own_cents > 0;
+
+  return (
+    <Screen
+      back
+      title={goal.name}
+      onRefresh={onRefresh}
+      footer={recordButton ?? restoreButton}
+      right={
+        owned && (
+          <GoalMenu
+            goal={goal}
+            actions={actions}
+            onTakeOut={canTakeOut ? () => entry.open(goal, 'take_out') : undefined}
+          />
+        )
+      }
+    >
+      <GoalOverview goal={goal} live={live} />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { firstName, MAX_ACTIVE_GOALS, TOO_MANY_GOALS_MESSAGE } from '@ksg/core';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ActionButton';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { space } from '@/constants/layout';
+import { useContentInsets } from '@/hooks/useContentInsets';
+import { useEntrySheet } from '@/hooks/useEntrySheet';
+import { useGoals } from '@/hooks/useGoals';
+import { useMe } from '@/hooks/useMe';
+import { usePhotosAhead } from '@/hooks/usePhoto';
+import { useWriteGuard } from '@/hooks/useWriteGuard';
+import { toast } from '@/lib/toast';
+import { GoalCard } from '../GoalCard';
+import { FirstGoal } from './FirstGoal';
+
+/** `live` is false while another screen covers Home. */
+export function KidHome({ live }: { live: boolean }): ReactElement {
+  const { user } = useMe();
+  const query = useGoals();
+  const goals = query.data ?? [];
+  const active = goals.filter((goal) => goal.status === 'active');
+  const entry = useEntrySheet();
+  const guard = useWriteGuard();
+  const insets = useContentInsets({ actionButton: true });
+  usePhotosAhead(active.map((goal) => goal.photo_path));
+
+  function startGoal(starter?: string): void {
+    const full = active.filter((goal) => goal.relation === 'owner').length >= MAX_ACTIVE_GOALS;
+    if (full) toast.info(TOO_MANY_GOALS_MESSAGE);
+    else guard(() => router.push(starter ? `/goal/new?starter=${starter}` : '/goal/new'));
+  }
+
+  return (
+    <Screen
+      title={`Hi, ${firstName(user.display_name)}`}
+      scroll={false}
+      action={<ActionButton label="New goal" icon={Plus} onPress={() => startGoal()} />}
+    >
+      <FlatList
+        data={active}
+        keyExtractor={(goal) => goal.id}
+        initialNumToRender={2}
+        maxToRenderPerBatch={3}
+        windowSize={7}
+        contentContainerStyle={insets}
+        ListHeaderComponent={
+          <View style={styles.section}>
+            <View style={styles.rewards}></View>
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <View style={styles.section}>
+            <GoalCard goal={item} live={live} onAdd={entry.open} />
+          </View>
+        )}
+        ListEmptyComponent={
+          <QueryState query={query}>
+            {() => <FirstGoal first={goals.length === 0} onStart={startGoal} />}
+          </QueryState>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.lg, paddingBottom: space.lg },
+  rewards: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+});
