@@ -35,7 +35,7 @@ export function RevealCanvas(props: RevealCanvasProps): ReactElement {
       <div style={usable ? COVERED : LAYER}>
         <Image
           source={source}
-          alt=""
+          accessibilityLabel=""
           loading="eager"
           blurRadius={width * reveal.blur}
           onLoad={(loaded) => setUri(loaded.source.url)}
@@ -60,7 +60,12 @@ function ClearPart({
   return (
     <div style={needed ? LAYER : COVERED}>
       <Animated.View style={[styles.clear, rising]}>
-        <Image source={source} alt="" loading="eager" style={[styles.sharp, { width, height }]} />
+        <Image
+          source={source}
+          accessibilityLabel=""
+          loading="eager"
+          style={[styles.sharp, { width, height }]}
+        />
       </Animated.View>
     </div>
   );

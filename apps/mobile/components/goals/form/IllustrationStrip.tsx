@@ -31,7 +31,11 @@ export function IllustrationStrip({ value, onChange }: Props): ReactElement {
           onPress={() => onChange(name)}
           style={[styles.ring, name === value && styles.chosen]}
         >
-          <Image source={ILLUSTRATION_PICTURES[name].source} alt="" style={styles.picture} />
+          <Image
+            source={ILLUSTRATION_PICTURES[name].source}
+            accessibilityLabel=""
+            style={styles.picture}
+          />
         </Touchable>
       ))}
     </ScrollView>

@@ -69,7 +69,11 @@ export function PhotoFramer({ photo, onDone, onClose }: Props): ReactElement {
           style={styles.frame}
         >
           <View style={[styles.photo, placed]}>
-            <Image source={photo.uri} alt="Your photo in its frame" style={styles.fill} />
+            <Image
+              source={photo.uri}
+              accessibilityLabel="Your photo in its frame"
+              style={styles.fill}
+            />
           </View>
         </View>
       </GestureDetector>

@@ -51,7 +51,9 @@ export function PictureChooser({ form, photo, current }: Props): ReactElement {
           ) : (
             <Image
               source={path ? fresh : ILLUSTRATION_PICTURES[illustration].source}
-              alt={path ? 'Your photo' : `${ILLUSTRATION_PICTURES[illustration].label} picture`}
+              accessibilityLabel={
+                path ? 'Your photo' : `${ILLUSTRATION_PICTURES[illustration].label} picture`
+              }
               style={styles.image}
             />
           )}

@@ -45,7 +45,11 @@ export function FirstGoal({ first, onStart }: Props): ReactElement {
       <View style={styles.ideas}>
         {starters.map(({ name, illustration, dollars }) => (
           <Card key={name} padding="none" onPress={() => onStart(illustration)} style={styles.idea}>
-            <Image source={ILLUSTRATION_PICTURES[illustration].source} alt="" style={styles.art} />
+            <Image
+              source={ILLUSTRATION_PICTURES[illustration].source}
+              accessibilityLabel=""
+              style={styles.art}
+            />
             <View style={styles.label}>
               <Text variant="rowTitle">{name}</Text>
               <Text variant="small" tone="secondary">

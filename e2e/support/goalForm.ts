@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+export async function fillGoal(page: Page, name: string, target: string): Promise<void> {
+  await page.getByLabel('Goal name').fill(name);
+  await page.getByLabel('Target amount').fill(target);
+}
+
+export async function choosePhoto(
+  page: Page,
+  buffer: Buffer,
+  mimeType: string = 'image/jpeg',
+): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose from your photos' }).click();
+  await (await chooser).setFiles({ name: mimeType.replace('/', '.'), mimeType, buffer });
+}
+
+export const saveGoal = (page: Page): Promise<void> =>
+  page.getByRole('button', { name: 'Save goal' }).click();
+
+export const GOAL_SCREEN = /\/goal\/[0-9a-f-]{36}$/;
