@@ -67,9 +67,9 @@ export const recordsApi = baseApi.injectEndpoints({
       invalidatesTags: (reply) => (reply ? ['Me', 'GroupPeople'] : ['Goal']),
     }),
 
-    getCelebrations: build.query<{ goal_ids: string[] }, void>({
+    // Not a query, since an answer kept from the last run would celebrate again.
+    fetchUnseenCelebrations: build.mutation<{ goal_ids: string[] }, void>({
       query: () => '/celebrations',
-      keepUnusedDataFor: 0,
     }),
   }),
 });

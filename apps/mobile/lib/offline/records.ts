@@ -23,6 +23,8 @@ interface Options {
 export interface Records {
   cache: GoalCache;
   queue: Queue;
+  /** The goals celebrated here, which the API may not have heard of yet. */
+  celebrated: Set<string>;
   keepReply: (reply: EntryReply | FixReply) => Promise<void>;
   sendNow: () => Promise<void>;
   close: () => Promise<void>;
@@ -81,6 +83,7 @@ export function openRecords({ disk, post, newId, onSent, onUndoRefused }: Option
   return {
     cache,
     queue,
+    celebrated: new Set(),
     keepReply,
     sendNow: sender.wake,
     close() {

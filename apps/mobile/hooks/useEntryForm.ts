@@ -1,0 +1,106 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import {
+  entryFormSchema,
+  formatCents,
+  LARGE_ENTRY_CENTS,
+  takeOutLimitMessage,
+  type EntryForm,
+} from '@ksg/core';
+import { useRef, useState } from 'react';
+import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { amountText } from '@/lib/savings/amountText';
+import { toast } from '@/lib/toast';
+import { useRecordEntry, type EntryTarget } from './useRecordEntry';
+import { useSave } from './useSave';
+
+type Typed = { amount: string; note: string };
+
+/** Asked in place of the form, which keeps its values. */
+export interface Question {
+  title: string;
+  message: string;
+  yes: string;
+  no: string;
+  onYes: () => void;
+}
+
+interface EntryFormState {
+  form: UseFormReturn<Typed, unknown, EntryForm>;
+  saving: boolean;
+  question: Question | null;
+  dismissQuestion: () => void;
+  submit: () => void;
+  leave: () => void;
+}
+
+const resolver = joiResolver(entryFormSchema) as Resolver<Typed, unknown, EntryForm>;
+
+function objection({ goal, kind, fixing }: EntryTarget, cents: number): string | undefined {
+  if (fixing) return cents === fixing.amount_cents ? 'That is what it says already.' : undefined;
+  const tooMuch = kind === 'take_out' && cents > goal.own_cents;
+  return tooMuch ? takeOutLimitMessage(goal.own_cents) : undefined;
+}
+
+export function useEntryForm(
+  target: EntryTarget,
+  onClose: () => void,
+  onRecorded?: (cents: number) => void,
+): EntryFormState {
+  const amount = target.fixing ? amountText(target.fixing.amount_cents) : '';
+  const form = useForm({ resolver, defaultValues: { amount, note: '' } });
+  const [question, setQuestion] = useState<Question | null>(null);
+  const confirmedCents = useRef(0);
+  const record = useRecordEntry(target, (cents) => {
+    onRecorded?.(cents);
+    onClose();
+  });
+
+  async function check(entry: EntryForm): Promise<void> {
+    const message = objection(target, entry.amount);
+    if (message) return form.setError('amount', { message });
+    if (entry.amount <= LARGE_ENTRY_CENTS || entry.amount === confirmedCents.current) {
+      return record(entry);
+    }
+    setQuestion({
+      title: `Is ${formatCents(entry.amount)} right?`,
+      message: 'That’s a big amount, so we’re checking.',
+      yes: 'Yes, that’s right',
+      no: 'No, change it',
+      onYes: () => {
+        confirmedCents.current = entry.amount;
+        setQuestion(null);
+        void save(entry);
+      },
+    });
+  }
+
+  const { save, saving } = useSave(check, {
+    form,
+    fields: { amount_cents: 'amount' },
+    onFailure: ({ code }) => {
+      // The reply to a first try was lost, and the amount was changed before the second.
+      if (code !== 'client_id_taken') return false;
+      toast.error('Your first amount was recorded after all. You can fix it in the history.');
+      onClose();
+      return true;
+    },
+  });
+
+  function leave(): void {
+    if (question) setQuestion(null);
+    else if (form.getValues('note').trim() === '') onClose();
+    else {
+      const [title, message] = ['Leave without saving?', 'Your note will be lost.'];
+      setQuestion({ title, message, yes: 'Leave', no: 'Keep going', onYes: onClose });
+    }
+  }
+
+  return {
+    form,
+    saving,
+    question,
+    dismissQuestion: () => setQuestion(null),
+    submit: () => void form.handleSubmit(save)(),
+    leave,
+  };
+}
