@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { EXPO_ENV, ROOT, run } from '../setup.mjs';
+import { stampServiceWorker } from './serviceWorker';
 import { DIST, filesIn } from './stale';
 
 export const WEB = join(DIST, 'web');
@@ -30,6 +31,7 @@ export async function buildWeb(): Promise<void> {
   );
   copyFileSync(canvasKit, join(EXPORTED, 'canvaskit.wasm'));
   rmSync(join(EXPORTED, 'metadata.json'));
+  stampServiceWorker(EXPORTED);
 
   rmSync(WEB, { recursive: true, force: true });
   renameSync(EXPORTED, WEB);

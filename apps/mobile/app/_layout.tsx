@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AppFrame } from '@/components/AppFrame';
 import { SessionProvider } from '@/components/family/SessionProvider';
+import { OfflineHost } from '@/components/savings/OfflineHost';
 import { useSession } from '@/hooks/useSession';
 // Registers the erasing of photos at sign-out, even if no photo has been shown yet.
 import '@/lib/photos/photoStore';
@@ -37,6 +38,7 @@ export default function RootLayout(): ReactElement {
             <Stack.Screen name="(shared)" />
           </Stack.Protected>
         </Stack>
+        {role && <OfflineHost />}
       </SessionProvider>
     </AppFrame>
   );

@@ -69,7 +69,8 @@ export function useRecordEntry(
       KIND_WORDS[fixing ? 'fix' : kind].done(formatCents(amount_cents), goal.name),
       fixing ? undefined : { label: 'Undo', onPress: () => void undo(entry) },
     );
-    const reaches = goal.status === 'active' && goalAfter(target, amount_cents).status === 'reached';
+    const reaches =
+      goal.status === 'active' && goalAfter(target, amount_cents).status === 'reached';
     // A personal goal's celebration is the kid's, and waits for them.
     if (reaches && (goal.relation === 'owner' || goal.type === 'group')) {
       celebrate(goal.id, goal.reveal_step);

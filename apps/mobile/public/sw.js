@@ -20,7 +20,9 @@ async function activate() {
   for (const cacheName of older) {
     if (await caches.match(scope, { ...MATCH, cacheName })) whole.push(cacheName);
   }
-  await Promise.all(older.filter((name) => name !== whole.at(-1)).map((name) => caches.delete(name)));
+  await Promise.all(
+    older.filter((name) => name !== whole.at(-1)).map((name) => caches.delete(name)),
+  );
   await self.clients.claim();
 }
 

@@ -8,6 +8,7 @@ import { Initial } from '@/components/family/Initial';
 import { IconWell } from '@/components/IconWell';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
+import { SignedOutEntries } from '@/components/savings/SignedOutEntries';
 import { useSession } from '@/hooks/useSession';
 import { openPerson } from '@/lib/session/session';
 import { AuthScreen } from './AuthScreen';
@@ -23,6 +24,7 @@ export function People(): ReactElement {
   const [locked, setLocked] = useState<SignIn>();
   return (
     <AuthScreen back={false} headline={['Whose turn', 'is it?']}>
+      <SignedOutEntries />
       {people.length > 0 && (
         <RowGroup>
           {people.map((person) => {

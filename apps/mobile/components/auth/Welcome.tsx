@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { SignedOutEntries } from '@/components/savings/SignedOutEntries';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -14,6 +15,7 @@ export function Welcome(): ReactElement {
   const { people } = useSession();
   return (
     <Screen back={people.length > 0} backdrop={<GreenWash />} contentStyle={styles.page}>
+      <SignedOutEntries />
       <WelcomeHero />
       <View style={styles.group}>
         <Text heading variant="title" center>

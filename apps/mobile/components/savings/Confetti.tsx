@@ -37,7 +37,10 @@ const RISING = 0.2;
 export function Confetti(): ReactElement {
   const { width, height } = useWindowDimensions();
   const time = useSharedValue(0);
-  useEffect(() => time.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear })), [time]);
+  useEffect(
+    () => time.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear })),
+    [time],
+  );
   return (
     <View aria-hidden testID="confetti" style={styles.sky}>
       {PIECES.map((piece, index) => (

@@ -41,7 +41,12 @@ export function EntryActions({ goal, entry, onClose }: Props): ReactElement {
         onClose={onClose}
       />
       {fixing && (
-        <EntrySheet goal={goal} kind={fixing.kind} fixing={fixing} onClose={() => setFixing(null)} />
+        <EntrySheet
+          goal={goal}
+          kind={fixing.kind}
+          fixing={fixing}
+          onClose={() => setFixing(null)}
+        />
       )}
       {undoing && (
         <ConfirmDialog

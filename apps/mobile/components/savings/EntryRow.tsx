@@ -63,7 +63,11 @@ export const EntryRow = memo(function EntryRow({
         />
         <View style={styles.words}>
           <View style={styles.line}>
-            <Text variant="rowTitle" tone={undone ? 'secondary' : 'text'} style={[styles.title, struck]}>
+            <Text
+              variant="rowTitle"
+              tone={undone ? 'secondary' : 'text'}
+              style={[styles.title, struck]}
+            >
               {entryTitle(entry)}
             </Text>
             <Text tone={undone ? 'secondary' : tone} style={[moneyStyle(16), struck]}>

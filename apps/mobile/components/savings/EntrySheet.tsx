@@ -26,7 +26,10 @@ type Props = EntryTarget & {
 };
 
 /** Where the goal stands, or would stand with the amount typed so far. */
-function preview(target: EntryTarget, text: string): { hint: string; hintTone: 'green' | 'secondary' } {
+function preview(
+  target: EntryTarget,
+  text: string,
+): { hint: string; hintTone: 'green' | 'secondary' } {
   const typed = parseAmount(text);
   const { own_cents, gift_cents, target_cents, status } = typed.ok
     ? goalAfter(target, typed.cents)
