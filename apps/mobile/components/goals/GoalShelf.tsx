@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
+import { BadgeShelf } from '@/components/savings/BadgeShelf';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/layout';
 import { useContentInsets } from '@/hooks/useContentInsets';
@@ -30,6 +31,7 @@ export function GoalShelf(): ReactElement {
       stickySectionHeadersEnabled={false}
       windowSize={5}
       contentContainerStyle={useContentInsets()}
+      ListHeaderComponent={<BadgeShelf />}
       renderSectionHeader={({ section }) => (
         <Text heading variant="overline" style={styles.heading}>
           {`${section.key} · ${section.data.length}`}

@@ -4,6 +4,8 @@ import Gift from 'lucide-react-native/icons/gift';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { AddSavingsSheet } from '@/components/savings/AddSavingsSheet';
+import { GoalHistory } from '@/components/savings/GoalHistory';
 import { Screen } from '@/components/Screen';
 import { useEntrySheet } from '@/hooks/useEntrySheet';
 import { useGoalActions } from '@/hooks/useGoalActions';
@@ -45,7 +47,7 @@ export function GoalDetail({ goal, live, onRefresh }: Props): ReactElement {
     <Screen
       back
       title={goal.name}
-      onRefresh={onRefresh}
+      scroll={false}
       footer={recordButton ?? restoreButton}
       right={
         owned && (
@@ -57,7 +59,12 @@ export function GoalDetail({ goal, live, onRefresh }: Props): ReactElement {
         )
       }
     >
-      <GoalOverview goal={goal} live={live} />
+      <GoalHistory
+        goal={goal}
+        header={<GoalOverview goal={goal} live={live} />}
+        onRefresh={onRefresh}
+      />
+      <AddSavingsSheet goal={goal} {...entry.sheet} />
     </Screen>
   );
 }

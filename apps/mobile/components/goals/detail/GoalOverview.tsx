@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { MoneyText } from '@/components/MoneyText';
 import { Notice } from '@/components/Notice';
+import { WaitingBanner } from '@/components/savings/WaitingBanner';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/constants/colors';
 import { space } from '@/constants/layout';
@@ -47,6 +48,7 @@ export function GoalOverview({ goal, live }: { goal: ShownGoal; live: boolean })
       {goal.status === 'archived' && (
         <Notice icon={Archive} title="Archived" message="Everything saved so far is kept." />
       )}
+      <WaitingBanner />
       <Card padding="none" style={styles.totals}>
         <SavedBar goal={goal} size={36} />
         <View style={styles.parts}>

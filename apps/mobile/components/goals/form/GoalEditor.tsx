@@ -36,11 +36,11 @@ export function GoalEditor({ type = 'personal', starter, ...props }: Props): Rea
     });
   }
 
-  const resume = useEffectEvent(async () => {
-    const kept = await readDraft(person, edited?.id).catch(() => null);
-    begin(starter && kept?.starter !== starter ? null : kept);
-  });
-  useEffect(() => void resume(), []);
+  const resume = useEffectEvent((kept: GoalDraft | null) =>
+    begin(starter && kept?.starter !== starter ? null : kept),
+  );
+  const read = useEffectEvent(() => readDraft(person, edited?.id).catch(() => null));
+  useEffect(() => void read().then((kept) => resume(kept)), []);
 
   function startOver(photo: string | null): void {
     dropDraftPhoto(person.user.id, photo);

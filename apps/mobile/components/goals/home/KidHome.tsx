@@ -1,15 +1,18 @@
 import { firstName, MAX_ACTIVE_GOALS, TOO_MANY_GOALS_MESSAGE } from '@ksg/core';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { QueryState } from '@/components/QueryState';
+import { AddSavingsSheet } from '@/components/savings/AddSavingsSheet';
+import { BadgeShelf } from '@/components/savings/BadgeShelf';
+import { WaitingBanner } from '@/components/savings/WaitingBanner';
 import { Screen } from '@/components/Screen';
 import { space } from '@/constants/layout';
 import { useContentInsets } from '@/hooks/useContentInsets';
 import { useEntrySheet } from '@/hooks/useEntrySheet';
-import { useGoals } from '@/hooks/useGoals';
+import { useGoals, type ShownGoal } from '@/hooks/useGoals';
 import { useMe } from '@/hooks/useMe';
 import { usePhotosAhead } from '@/hooks/usePhoto';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
@@ -26,12 +29,20 @@ export function KidHome({ live }: { live: boolean }): ReactElement {
   const entry = useEntrySheet();
   const guard = useWriteGuard();
   const insets = useContentInsets({ actionButton: true });
+  const list = useRef<FlatList<ShownGoal>>(null);
   usePhotosAhead(active.map((goal) => goal.photo_path));
 
   function startGoal(starter?: string): void {
     const full = active.filter((goal) => goal.relation === 'owner').length >= MAX_ACTIVE_GOALS;
     if (full) toast.info(TOO_MANY_GOALS_MESSAGE);
     else guard(() => router.push(starter ? `/goal/new?starter=${starter}` : '/goal/new'));
+  }
+
+  function addTo(goal: ShownGoal, index: number): void {
+    entry.open(goal);
+    // The picture moves into view behind the sheet, ready for its sweep.
+    if (index === 0) list.current?.scrollToOffset({ offset: 0 });
+    else list.current?.scrollToIndex({ index });
   }
 
   return (
@@ -41,6 +52,7 @@ export function KidHome({ live }: { live: boolean }): ReactElement {
       action={<ActionButton label="New goal" icon={Plus} onPress={() => startGoal()} />}
     >
       <FlatList
+        ref={list}
         data={active}
         keyExtractor={(goal) => goal.id}
         initialNumToRender={2}
@@ -49,12 +61,13 @@ export function KidHome({ live }: { live: boolean }): ReactElement {
         contentContainerStyle={insets}
         ListHeaderComponent={
           <View style={styles.section}>
-            <View style={styles.rewards}></View>
+            <BadgeShelf compact />
+            <WaitingBanner />
           </View>
         }
         renderItem={({ item, index }) => (
           <View style={styles.section}>
-            <GoalCard goal={item} live={live} onAdd={entry.open} />
+            <GoalCard goal={item} live={live} onAdd={() => addTo(item, index)} />
           </View>
         )}
         ListEmptyComponent={
@@ -63,17 +76,11 @@ export function KidHome({ live }: { live: boolean }): ReactElement {
           </QueryState>
         }
       />
+      <AddSavingsSheet goal={goals.find((goal) => goal.id === entry.goalId)} {...entry.sheet} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: space.lg, paddingBottom: space.lg },
-  rewards: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
 });
