@@ -11,9 +11,10 @@ type Props = { firstKidId?: string; onChoose: (goal: ShownGoal) => void };
 
 /** Every goal that a parent can record a gift on, child by child. */
 export function GiftChoices({ firstKidId, onChoose }: Props): ReactElement {
+  const family = useGetFamilyQuery();
   return (
     <QueryState
-      query={useGetFamilyQuery()}
+      query={family}
       isEmpty={({ kids }) => kids.length === 0}
       empty={
         <EmptyState

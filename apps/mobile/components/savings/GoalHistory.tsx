@@ -1,5 +1,5 @@
 import { dayIn, type Goal } from '@ksg/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
@@ -17,12 +17,19 @@ type Props = {
   goal: Goal;
   header: ReactElement;
   onRefresh?: () => unknown;
+  listRef?: Ref<FlatList>;
   /** False when the screen has no footer to keep the list clear of the home bar. */
   footer?: boolean;
 };
 
 /** The list that fills a goal's screen: `header`, then every entry by day. */
-export function GoalHistory({ goal, header, onRefresh, footer = true }: Props): ReactElement {
+export function GoalHistory({
+  goal,
+  header,
+  onRefresh,
+  listRef,
+  footer = true,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const today = useToday();
   const history = useGoalHistory(goal);
@@ -47,6 +54,7 @@ export function GoalHistory({ goal, header, onRefresh, footer = true }: Props): 
   return (
     <>
       <FlatList
+        ref={listRef}
         data={entries}
         keyExtractor={(entry) => entry.client_id}
         renderItem={({ item, index }) => (
