@@ -144,7 +144,7 @@ test('a goal is edited, archived, restored from the shelf and deleted', async ({
   await expect(button(page, 'Add savings')).toBeVisible();
 
   await chooseFromMenu(page, 'Delete');
-  await expect(page.getByText(/the record of \$40\.00 will be gone for good/)).toBeVisible();
+  await expect(page.getByText(/its history of \$40\.00 will be gone for good/)).toBeVisible();
   await button(page, 'Delete goal').click();
   await expect(page.getByText('Room for your first win')).toBeVisible();
   expect(await goalsOf(kid)).toEqual([]);

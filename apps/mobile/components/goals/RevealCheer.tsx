@@ -33,8 +33,8 @@ export function RevealCheer({ sweep }: { sweep: Sweep }): ReactElement {
   }, [size, words, sweep.to]);
 
   return (
-    // It keeps to the half of the picture where the new piece is not.
-    <View style={[styles.stage, sweep.to > 6 ? styles.low : styles.high]}>
+    // It keeps clear of the new piece.
+    <View style={[styles.stage, sweep.to > 4 ? styles.low : styles.high]}>
       <Animated.View style={[styles.plate, popping]}>
         {!!cheer && <Coach mood="cheering" size={40} />}
         <Text variant="strong" maxFontSizeMultiplier={1.3} style={styles.words}>
@@ -47,7 +47,7 @@ export function RevealCheer({ sweep }: { sweep: Sweep }): ReactElement {
 
 const styles = StyleSheet.create({
   stage: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
-  high: { top: space.lg },
+  high: { top: '25%' },
   low: { bottom: space.lg },
   plate: {
     flexDirection: 'row',

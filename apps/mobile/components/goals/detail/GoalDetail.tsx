@@ -1,8 +1,9 @@
-import { entryKindsFor } from '@ksg/core';
+import { entryKindsFor, type EntryKind } from '@ksg/core';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Gift from 'lucide-react-native/icons/gift';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { FlatList } from 'react-native';
 import { Button } from '@/components/Button';
 import { AddSavingsSheet } from '@/components/savings/AddSavingsSheet';
 import { GoalHistory } from '@/components/savings/GoalHistory';
@@ -22,15 +23,22 @@ export function GoalDetail({ goal, live, onRefresh }: Props): ReactElement {
   const guard = useWriteGuard();
   const actions = useGoalActions(goal);
   const entry = useEntrySheet();
+  const list = useRef<FlatList>(null);
   const kinds = goal.status === 'active' ? entryKindsFor(goal, role) : [];
   const [usualKind] = kinds;
   const owned = goal.relation === 'owner';
+
+  function record(kind: EntryKind): void {
+    entry.open(goal, kind);
+    // The picture moves into view behind the sheet, ready for its sweep.
+    list.current?.scrollToOffset({ offset: 0 });
+  }
 
   const recordButton = usualKind && (
     <Button
       label={usualKind === 'gift' ? 'Record a gift' : 'Add savings'}
       icon={usualKind === 'gift' ? Gift : Plus}
-      onPress={() => entry.open(goal, usualKind)}
+      onPress={() => record(usualKind)}
     />
   );
   const restoreButton = owned && goal.status === 'archived' && (
@@ -54,7 +62,7 @@ export function GoalDetail({ goal, live, onRefresh }: Props): ReactElement {
           <GoalMenu
             goal={goal}
             actions={actions}
-            onTakeOut={canTakeOut ? () => entry.open(goal, 'take_out') : undefined}
+            onTakeOut={canTakeOut ? () => record('take_out') : undefined}
           />
         )
       }
@@ -63,6 +71,7 @@ export function GoalDetail({ goal, live, onRefresh }: Props): ReactElement {
         goal={goal}
         header={<GoalOverview goal={goal} live={live} />}
         onRefresh={onRefresh}
+        listRef={list}
       />
       <AddSavingsSheet goal={goal} {...entry.sheet} />
     </Screen>

@@ -13,10 +13,12 @@ import type { GoalActions } from '@/hooks/useGoalActions';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
 
 function lostByDeleting({ total_cents, type }: Goal): string {
-  const record =
-    total_cents > 0 ? `, its history and the record of ${formatCents(total_cents)}` : '';
+  const lost =
+    total_cents > 0
+      ? `, its picture and its history of ${formatCents(total_cents)}`
+      : ' and its picture';
   const whom = type === 'group' ? ', for everyone in it' : '';
-  return `The goal and its picture${record} will be gone for good${whom}. Your badges and your real money stay.`;
+  return `The goal${lost} will be gone for good${whom}. Your badges and your real money stay.`;
 }
 
 function lostByArchiving({ type }: Goal): string {

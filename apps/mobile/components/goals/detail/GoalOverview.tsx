@@ -58,7 +58,7 @@ export function GoalOverview({ goal, live }: { goal: ShownGoal; live: boolean })
         </View>
       </Card>
       {active && <PlanCard goal={goal} />}
-      {goal.total_cents > 0 && active && <PaceCard goal={goal} />}
+      {active && goal.plan && goal.total_cents > 0 && <PaceCard goal={goal} />}
     </View>
   );
 }
@@ -69,7 +69,7 @@ function Part({ label, cents, tone }: { label: string; cents: number; tone: Tone
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
-      <MoneyText cents={cents} tone={tone} />
+      <MoneyText cents={cents} tone={cents ? tone : 'secondary'} />
     </View>
   );
 }

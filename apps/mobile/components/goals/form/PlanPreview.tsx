@@ -17,7 +17,7 @@ export function PlanPreview({ plan, hasTarget }: Props): ReactElement {
       <View style={styles.amounts}>
         {CADENCES.map((cadence) => (
           <Text key={cadence} variant="caption" center style={styles.amount}>
-            <Text style={styles.money}>{plan ? formatCents(plan[`${cadence}_cents`]) : '$–'}</Text>
+            <Text style={styles.money}>{plan ? formatCents(plan[`${cadence}_cents`]) : '$?'}</Text>
             {`/${cadence}`}
           </Text>
         ))}

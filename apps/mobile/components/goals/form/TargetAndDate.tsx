@@ -57,7 +57,7 @@ export function TargetAndDate({ form, savedCents, pickDate }: Props): ReactEleme
   return (
     <>
       <View style={styles.pair}>
-        <View style={{ flexGrow: 1, flexBasis: 110 * fontScale }}>
+        <View style={{ flexGrow: 1, flexBasis: 130 * fontScale }}>
           <Field
             ref={ref}
             value={typed}
