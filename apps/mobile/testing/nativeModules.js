@@ -1,4 +1,3 @@
-/* eslint-env jest */
 // Stand-ins for the native modules that jest-expo leaves out or leaves inert.
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
