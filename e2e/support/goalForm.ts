@@ -5,14 +5,21 @@ export async function fillGoal(page: Page, name: string, target: string): Promis
   await page.getByLabel('Target amount').fill(target);
 }
 
+/** `photo` is a file's bytes or its path. */
 export async function choosePhoto(
   page: Page,
-  buffer: Buffer,
+  photo: Buffer | string,
   mimeType: string = 'image/jpeg',
 ): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose from your photos' }).click();
-  await (await chooser).setFiles({ name: mimeType.replace('/', '.'), mimeType, buffer });
+  await (
+    await chooser
+  ).setFiles(
+    typeof photo === 'string'
+      ? photo
+      : { name: mimeType.replace('/', '.'), mimeType, buffer: photo },
+  );
 }
 
 export const saveGoal = (page: Page): Promise<void> =>

@@ -21,9 +21,9 @@ export function RevealCanvas(props: RevealCanvasProps): ReactElement {
     const [across = 0, down = 0] = [width, height].map(PixelRatio.getPixelSizeForLayoutSize);
     const order = { uri, width: across, height: down, clear: step / REVEAL_STEPS };
     void paintInWorker(order, drop.signal).then((still) => {
-      if (!still || drop.signal.aborted) return still?.close();
+      if (drop.signal.aborted) return still?.close();
       canvas.current?.getContext('bitmaprenderer')?.transferFromImageBitmap(still);
-      setPaintedStep(step);
+      setPaintedStep(still ? step : undefined);
     });
     return () => drop.abort();
   }, [uri, width, height, step, sweeping]);

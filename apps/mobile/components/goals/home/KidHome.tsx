@@ -1,7 +1,7 @@
 import { firstName, MAX_ACTIVE_GOALS, TOO_MANY_GOALS_MESSAGE } from '@ksg/core';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { QueryState } from '@/components/QueryState';
@@ -19,6 +19,8 @@ import { useWriteGuard } from '@/hooks/useWriteGuard';
 import { toast } from '@/lib/toast';
 import { GoalCard } from '../GoalCard';
 import { FirstGoal } from './FirstGoal';
+
+const SteadyCard = memo(GoalCard<ShownGoal>);
 
 /** `live` is false while another screen covers Home. */
 export function KidHome({ live }: { live: boolean }): ReactElement {
@@ -38,12 +40,18 @@ export function KidHome({ live }: { live: boolean }): ReactElement {
     else guard(() => router.push(starter ? `/goal/new?starter=${starter}` : '/goal/new'));
   }
 
-  function addTo(goal: ShownGoal, index: number): void {
+  function addTo(goal: ShownGoal): void {
+    const index = active.indexOf(goal);
     entry.open(goal);
     // The picture moves into view behind the sheet, ready for its sweep.
-    if (index === 0) list.current?.scrollToOffset({ offset: 0 });
+    if (index <= 0) list.current?.scrollToOffset({ offset: 0 });
     else list.current?.scrollToIndex({ index });
   }
+
+  // One function for good, so that opening the sheet redraws no card.
+  const latestAddTo = useRef(addTo);
+  useEffect(() => void (latestAddTo.current = addTo));
+  const onAdd = useCallback((goal: ShownGoal) => latestAddTo.current(goal), []);
 
   return (
     <Screen
@@ -65,9 +73,9 @@ export function KidHome({ live }: { live: boolean }): ReactElement {
             <WaitingBanner />
           </View>
         }
-        renderItem={({ item, index }) => (
+        renderItem={({ item }) => (
           <View style={styles.section}>
-            <GoalCard goal={item} live={live} onAdd={() => addTo(item, index)} />
+            <SteadyCard goal={item} live={live} onAdd={onAdd} />
           </View>
         )}
         ListEmptyComponent={
