@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { instantOf } from '@ksg/core';
 import fc from 'fast-check';
+import { expect, test } from 'vitest';
 
 import { addFamily, addGoal } from '../apps/api/src/testing/records';
+import { useTestApi } from '../apps/api/src/testing/useTestApi';
 import { showHistory } from '../apps/mobile/lib/offline/history';
 import { entriesIn } from '../apps/mobile/lib/offline/queued';
 import { showGoal } from '../apps/mobile/lib/offline/shownGoal';
-import { NO_ANSWER, settle, simulatePhone } from './support/simulatedPhone';
-import { expect, test } from './support/test';
+import { NO_ANSWER, settle, simulatePhone } from './simulatedPhone';
 
 // One phone records cents and the other tens of dollars, so any total shows each phone's share.
 const UNITS = [1, 1000];
@@ -112,7 +113,7 @@ async function troubledPhone(api, kid, goalIds, unit) {
     reconnect: () => void phone.records.sendNow(),
     refresh: async () => (await read())(),
     startSlowRefresh: async () => slowReads.push(await read()),
-    endSlowRefresh: () => slowReads.shift()?.(),
+    endSlowRefresh: () => void slowReads.shift()?.(),
   };
 
   return {
@@ -135,7 +136,8 @@ const ACTS = [
   ...['refresh', 'refresh', 'startSlowRefresh', 'endSlowRefresh'],
 ];
 
-test('each entry is stored once and shown once, whatever the network does', async ({ api }) => {
+test('each entry is stored once and shown once, whatever the network does', async () => {
+  const api = await useTestApi();
   const step = fc.tuple(fc.nat(1), fc.constantFrom(...ACTS), fc.nat(99));
   const steps = fc.array(step, { minLength: 30, maxLength: 80, size: 'max' });
 
@@ -174,7 +176,8 @@ test('each entry is stored once and shown once, whatever the network does', asyn
   await fc.assert(property, { seed: 9, numRuns: 100, endOnFailure: true });
 });
 
-test('an entry whose goal is gone waits, blocks no other, and can move', async ({ api }) => {
+test('an entry whose goal is gone waits, blocks no other, and can move', async () => {
+  const api = await useTestApi();
   const { kid } = await addFamily(api);
   const [gone, other] = [await addGoal(api, kid), await addGoal(api, kid)];
   await kid.delete(`/goals/${gone}`);
@@ -193,7 +196,8 @@ test('an entry whose goal is gone waits, blocks no other, and can move', async (
   expect(queue.get().jobs).toEqual([]);
 });
 
-test('an undo that the API must refuse brings the entry back', async ({ api }) => {
+test('an undo that the API must refuse brings the entry back', async () => {
+  const api = await useTestApi();
   const { kid } = await addFamily(api);
   const goalId = await addGoal(api, kid);
   const phone = await simulatePhone(kid);
