@@ -6,12 +6,12 @@ import { entryBody } from '../apps/api/src/testing/entries';
 import { addFamily, addGoal } from '../apps/api/src/testing/records';
 import { expect, test } from './support/test';
 
-const MAIN = fileURLToPath(new URL('../dist/main.js', import.meta.url));
+const MAIN = fileURLToPath(new URL('../apps/api/src/main.ts', import.meta.url));
 const KILLS = 20;
 const WRITERS = 8;
 
 async function startApi(env) {
-  const child = spawn(process.execPath, [MAIN], {
+  const child = spawn(process.execPath, ['--import', 'tsx', MAIN], {
     env: { ...env, PORT: '0', RATE_LIMIT_PER_MINUTE: '100000' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -65,15 +65,17 @@ export function useRecordEntry(
     }
 
     onRecorded(amount_cents);
-    toast.success(
-      KIND_WORDS[fixing ? 'fix' : kind].done(formatCents(amount_cents), goal.name),
-      fixing ? undefined : { label: 'Undo', onPress: () => void undo(entry) },
-    );
     const reaches =
       goal.status === 'active' && goalAfter(target, amount_cents).status === 'reached';
     // A personal goal's celebration is the kid's, and waits for them.
     if (reaches && (goal.relation === 'owner' || goal.type === 'group')) {
-      celebrate(goal.id, goal.reveal_step);
+      toast.hide();
+      celebrate(goal.id, goal.reveal_step, fixing ? undefined : entry);
+    } else {
+      toast.success(
+        KIND_WORDS[fixing ? 'fix' : kind].done(formatCents(amount_cents), goal.name),
+        fixing ? undefined : { label: 'Undo', onPress: () => void undo(entry) },
+      );
     }
   };
 }

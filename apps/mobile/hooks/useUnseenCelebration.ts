@@ -17,7 +17,9 @@ export function useUnseenCelebration(): void {
 
   useEffect(() => {
     if (!onHome || !ready || !reachedIds) return;
-    for (const job of queue.get().jobs) if (job.type === 'celebrated') celebrated.add(job.goalId);
+    for (const job of queue.get().jobs) {
+      if (job.type === 'celebrated') celebrated.set(job.goalId, undefined);
+    }
     let left = false;
     void fetchUnseen().then(({ data }) => {
       const unseen = data?.goal_ids.find((id) => reachedIds.includes(id) && !celebrated.has(id));

@@ -1,7 +1,7 @@
 import { formatCents } from '@ksg/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Coach } from '@/components/art/Coach';
 import { Button } from '@/components/Button';
 import { GoalPicture } from '@/components/goals/GoalPicture';
@@ -13,11 +13,16 @@ import { useAppDispatch } from '@/hooks/useAppDispatch';
 import type { ShownGoal } from '@/hooks/useGoals';
 import { useMe } from '@/hooks/useMe';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
+import { useUndoEntry } from '@/hooks/useUndoEntry';
 import { baseApi } from '@/lib/api/baseApi';
 import { haptics } from '@/lib/haptics';
 import { Confetti } from './Confetti';
 import { EarnedBadge } from './EarnedBadge';
+
+/** Below this height Pip and part of the picture give way, so that the badge stays in view. */
+const SHORT_SCREEN = 760;
 
 type Props = { goal: ShownGoal; fromStep?: number; doneLabel: string; onDone: () => void };
 
@@ -26,6 +31,10 @@ export function Celebration({ goal, fromStep, doneLabel, onDone }: Props): React
   const calm = useReducedMotion();
   const dispatch = useAppDispatch();
   const badge = useMe().badges.find(({ goal_id }) => goal_id === goal.id);
+  const entry = useRecords().celebrated.get(goal.id);
+  const { save: undo, saving } = useUndoEntry();
+  const { height } = useWindowDimensions();
+  const short = height < SHORT_SCREEN;
 
   useEffect(() => {
     haptics.success();
@@ -43,15 +52,32 @@ export function Celebration({ goal, fromStep, doneLabel, onDone }: Props): React
           />
         }
         contentStyle={styles.content}
-        footer={<Button label={doneLabel} onPress={onDone} />}
+        footer={
+          <>
+            <Button label={doneLabel} onPress={onDone} />
+            {entry && (
+              <Button
+                variant="quiet"
+                label={`Undo ${formatCents(entry.amount_cents)}`}
+                loading={saving}
+                onPress={() => void undo(entry)}
+              />
+            )}
+          </>
+        }
       >
         <View style={styles.cheer}>
-          <Coach mood="cheering" size={120} />
+          {!short && <Coach mood="cheering" size={110} />}
           <Text heading variant="title" center>
             {goal.type === 'group' ? 'You did it together!' : 'You did it!'}
           </Text>
         </View>
-        <GoalPicture goal={goal} size="full" sweepFrom={calm ? undefined : fromStep} />
+        <GoalPicture
+          goal={goal}
+          size="full"
+          sweepFrom={calm ? undefined : fromStep}
+          style={[styles.picture, { maxWidth: height * (short ? 0.38 : 0.42) }]}
+        />
         <View>
           <Text variant="headline" center>
             {goal.name}
@@ -75,6 +101,7 @@ export function Celebration({ goal, fromStep, doneLabel, onDone }: Props): React
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   wash: { position: 'absolute', top: 0, left: 0, right: 0, height: '60%' },
-  content: { justifyContent: 'center' },
+  content: { justifyContent: 'center', gap: space.md },
+  picture: { alignSelf: 'center' },
   cheer: { alignItems: 'center', gap: space.xs },
 });

@@ -12,8 +12,6 @@ import { themedStyles } from '@/hooks/useTheme';
 const PIECES = Object.keys(MONEY_PIECES) as Piece[];
 const ROWS = [PIECES.slice(0, 4), PIECES.slice(4)];
 
-const worth = (cents: number): string => (cents < 100 ? `${cents}¢` : `$${cents / 100}`);
-
 type Props = { counted: Piece[]; onChange: (counted: Piece[]) => void };
 
 /** One tap for each coin or bill on the table. */
@@ -37,7 +35,9 @@ export function CoinCounter({ counted, onChange }: Props): ReactElement {
                 <View style={[styles.picture, { height: width }]}>
                   <MoneyPiece piece={piece} width={width} />
                 </View>
-                <Text variant="rowTitle">{worth(MONEY_PIECES[piece])}</Text>
+                <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.name}>
+                  {piece}
+                </Text>
                 {count > 0 && (
                   <View style={styles.count}>
                     <Text variant="rowTitle" tone="onAccent">{`×${count}`}</Text>
@@ -72,6 +72,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.raised,
   },
   used: { borderColor: colors.green },
+  name: { textTransform: 'capitalize' },
   picture: { justifyContent: 'center' },
   count: {
     position: 'absolute',

@@ -1,4 +1,4 @@
-import type { EntryReply, FixReply } from '@ksg/core';
+import type { EntryReply, FixReply, NewEntry } from '@ksg/core';
 import { isPassing, type ApiFailure } from '../api/failure';
 import type { Disk } from './disk';
 import { openGoalCache, type GoalCache } from './goalCache';
@@ -23,8 +23,8 @@ interface Options {
 export interface Records {
   cache: GoalCache;
   queue: Queue;
-  /** The goals celebrated here, which the API may not have heard of yet. */
-  celebrated: Set<string>;
+  /** The goals celebrated in this run, each with the entry that reached it if it was made here. */
+  celebrated: Map<string, NewEntry | undefined>;
   keepReply: (reply: EntryReply | FixReply) => Promise<void>;
   sendNow: () => Promise<void>;
   close: () => Promise<void>;
@@ -83,7 +83,7 @@ export function openRecords({ disk, post, newId, onSent, onUndoRefused }: Option
   return {
     cache,
     queue,
-    celebrated: new Set(),
+    celebrated: new Map(),
     keepReply,
     sendNow: sender.wake,
     close() {
