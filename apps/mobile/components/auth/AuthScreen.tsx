@@ -18,7 +18,8 @@ export function AuthScreen({ headline, message, back = true, children }: Props):
     <Screen back={back} backdrop={<GreenWash />}>
       <View style={[styles.words, !back && styles.first]}>
         <Text heading variant="title">
-          {headline[0]}{' '}
+          {headline[0]}
+          {' \n'}
           <Text variant="title" tone="green">
             {headline[1]}
           </Text>

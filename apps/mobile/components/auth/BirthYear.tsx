@@ -41,7 +41,7 @@ export function BirthYear(): ReactElement {
   }
 
   return (
-    <AuthScreen headline={['What year were you', 'born?']}>
+    <AuthScreen headline={['What year were', 'you born?']}>
       <Field
         label="Birth year"
         hint="Not sure? Ask someone in your family."

@@ -109,7 +109,7 @@ export function SignInFlow(): ReactElement {
         <AuthScreen
           key="other role"
           back={startOver}
-          headline={['That’s another kind of', 'account.']}
+          headline={['That’s another', 'kind of account.']}
         >
           <Notice message={step.reason} />
           <Button label="Back to the start" onPress={() => router.dismissTo('/welcome')} />

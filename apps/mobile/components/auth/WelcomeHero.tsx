@@ -42,7 +42,7 @@ export function WelcomeHero(): ReactElement {
           <RewardCoin size={40} />
         </View>
         <View style={styles.coach}>
-          <Coach mood="cheering" size={190} />
+          <Coach mood="cheering" size={170} />
         </View>
       </View>
     </View>
@@ -76,5 +76,5 @@ const useStyles = themedStyles((colors) => ({
   blurred: { ...PHOTO, opacity: 0.55 },
   medal: { position: 'absolute', top: 0, left: space.xxl, transform: [{ rotate: '-12deg' }] },
   coin: { position: 'absolute', right: space.xxl, bottom: 0, transform: [{ rotate: '14deg' }] },
-  coach: { position: 'absolute', left: -space.lg, bottom: 0 },
+  coach: { position: 'absolute', left: 0, bottom: 0 },
 }));

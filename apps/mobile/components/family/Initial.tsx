@@ -2,8 +2,11 @@ import type { Role } from '@ksg/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { radius, size } from '@/constants/layout';
+import { radius } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
+
+/** The size of a row's icon, so that names line up with the other titles. */
+const SIZE = 36;
 
 /** Stands for a person, and is something that a kid who cannot read yet can find. */
 export function Initial({ name, role }: { name: string; role: Role }): ReactElement {
@@ -22,8 +25,8 @@ export function Initial({ name, role }: { name: string; role: Role }): ReactElem
 
 const styles = StyleSheet.create({
   disc: {
-    width: size.touch,
-    height: size.touch,
+    width: SIZE,
+    height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -87,7 +87,7 @@ export async function restoreSession(): Promise<void> {
   const last = people.find(({ user }) => user.id === currentId);
   session = { ...session, people };
   if (last && !sharesWithKid(last.user, people)) await openPerson(last);
-  else await change({ ready: true });
+  else await change({ ready: true, current: null });
 }
 
 const endOnServer = (token: string): void =>

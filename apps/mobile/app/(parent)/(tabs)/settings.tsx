@@ -12,7 +12,7 @@ export default function SettingsTab(): ReactElement {
       <Row
         icon={UsersRound}
         title="Kids and parents"
-        subtitle="Link a child, sign-in codes, a second parent"
+        subtitle="Link a child or invite a parent"
         onPress={() => router.push('/family')}
       />
       <Row icon={BadgeCheck} title="Plan" onPress={() => router.push('/plan')} />
