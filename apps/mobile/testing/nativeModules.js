@@ -38,6 +38,8 @@ jest.mock('react-native-date-picker', () => ({ __esModule: true, default: 'DateP
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
+  digestStringAsync: async (_, text) =>
+    require('node:crypto').createHash('sha256').update(text).digest('hex'),
 }));
 
 jest.mock('expo-secure-store', () => {

@@ -32,7 +32,13 @@ export function answerCalls(replies: Replies): (Call & { route: string })[] {
     const planned = replies[call.route] ?? 'offline';
     const reply = typeof planned === 'function' ? await planned(call) : planned;
     if (reply === 'offline') throw new AxiosError('Network Error', 'ERR_NETWORK', config);
-    const response = { status: reply[0], data: reply[1], statusText: '', headers: {}, config };
+    const response = {
+      status: reply[0],
+      data: reply[1] ?? '',
+      statusText: '',
+      headers: {},
+      config,
+    };
     if (response.status < 400) return response;
     throw new AxiosError('Refused', undefined, config, undefined, response);
   };

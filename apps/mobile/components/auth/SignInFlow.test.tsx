@@ -3,6 +3,7 @@ import { signInAsync } from 'expo-apple-authentication';
 import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
 import { SessionProvider } from '@/components/family/SessionProvider';
+import { useSession } from '@/hooks/useSession';
 import { getSession } from '@/lib/session/session';
 import { answerCalls, refusal, sampleMe, signEveryoneOut } from '@/testing/renderSignedIn';
 import { SignInFlow } from './SignInFlow';
@@ -28,10 +29,12 @@ const fill = async (label, text) => {
   await act(async () => fireEvent.changeText(input, text));
 };
 
+const UntilSignedIn = () => (useSession().current ? null : <SignInFlow />);
+
 async function open(replies) {
   const calls = answerCalls({ 'POST /auth/code': [202], ...replies });
   await signEveryoneOut();
-  render(<SignInFlow />, { wrapper: SessionProvider });
+  render(<UntilSignedIn />, { wrapper: SessionProvider });
   await act(async () => {});
   return calls;
 }

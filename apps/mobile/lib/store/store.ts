@@ -22,6 +22,8 @@ export function makeStore(credentials?: Credentials): AppStore {
     reducer: rootReducer,
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: credentials as Credentials } }).concat(baseApi.middleware),
+    // An answer is drawn in the frame in which it arrives, not the one after.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
     devTools: false,
   });
 }
