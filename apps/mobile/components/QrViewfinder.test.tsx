@@ -7,7 +7,7 @@ import QrViewfinder from './QrViewfinder';
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('@/lib/qr/readQr', () => ({ readQr: jest.fn() }));
 jest.mock('expo-camera', () => {
-  const { useEffect, useImperativeHandle } = require('react');
+  const { useEffect, useImperativeHandle } = jest.requireActual('react');
   function CameraView({ ref, onCameraReady }) {
     useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: 'still.jpg' }) }));
     useEffect(() => onCameraReady());

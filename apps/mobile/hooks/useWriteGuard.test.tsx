@@ -1,6 +1,6 @@
 import { PLAN_EXPIRED_MESSAGE } from '@ksg/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Button } from '@/components/Button';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Button } from 'react-native';
 import { toast } from '@/lib/toast';
 import { renderSignedIn, sampleMe } from '@/testing/renderSignedIn';
 import { useMe } from './useMe';
@@ -13,7 +13,7 @@ const write = jest.fn();
 
 function Add() {
   const guard = useWriteGuard();
-  return <Button label={useMe().family?.plan_status ?? 'none'} onPress={() => guard(write)} />;
+  return <Button title={useMe().family?.plan_status ?? 'none'} onPress={() => guard(write)} />;
 }
 
 // The sample family's free month is long over.
@@ -25,9 +25,9 @@ const withPlan = (plan_status) => [
 async function tap(cached, next) {
   const replies = { 'GET /me': withPlan(cached) };
   await renderSignedIn(<Add />, replies);
-  const button = await screen.findByLabelText(cached);
+  const button = await screen.findByText(cached);
   replies['GET /me'] = next;
-  fireEvent.press(button);
+  await act(async () => fireEvent.press(button));
 }
 
 test('with a plan it goes ahead at once, offline too', async () => {

@@ -10,7 +10,7 @@ import { SignInFlow } from './SignInFlow';
 
 jest.mock('expo-router', () => ({ useLocalSearchParams: () => ({ role: 'parent' }) }));
 jest.mock('expo-apple-authentication', () => {
-  const { Button } = require('react-native');
+  const { Button } = jest.requireActual('react-native');
   return {
     ...jest.requireActual('expo-apple-authentication'),
     AppleAuthenticationButton: ({ onPress }) => <Button title="Apple" onPress={onPress} />,

@@ -1,10 +1,10 @@
 import { PLAN_EXPIRED_MESSAGE } from '@ksg/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { NameForm } from '@/components/auth/NameForm';
 import { meApi } from '@/lib/api/meApi';
 import { getSession } from '@/lib/session/session';
 import { toast } from '@/lib/toast';
 import { refusal, renderSignedIn, sampleMe } from '@/testing/renderSignedIn';
+import { NameForm } from './NameForm';
 
 jest.mock('@/lib/toast', () => ({ toast: { error: jest.fn(), info: jest.fn(), hide: jest.fn() } }));
 beforeEach(() => jest.clearAllMocks());
