@@ -8,7 +8,8 @@ export const button = (page: Page, name: string | RegExp): Locator =>
 export const field = (page: Page, name: string): Locator =>
   page.getByRole('textbox', { name, exact: true });
 
-export const tab = (page: Page, name: string): Locator => page.getByRole('tab', { name });
+export const tab = (page: Page, name: string): Locator =>
+  page.getByRole('tab', { name, exact: true });
 
 export async function giveBirthYear(page: Page, year: number): Promise<void> {
   await field(page, 'Birth year').fill(String(year));
