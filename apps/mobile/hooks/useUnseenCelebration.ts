@@ -18,7 +18,7 @@ export function useUnseenCelebration(): void {
   useEffect(() => {
     if (!onHome || !ready || !reachedIds) return;
     for (const job of queue.get().jobs) {
-      if (job.type === 'celebrated') celebrated.set(job.goalId, undefined);
+      if (job.type === 'celebrated') celebrated.set(job.goalId, celebrated.get(job.goalId));
     }
     let left = false;
     void fetchUnseen().then(({ data }) => {

@@ -47,6 +47,7 @@ export function AmountField({
         aria-invalid={!!error}
         accessibilityHint={error ?? hint}
         autoFocus
+        selectTextOnFocus
         inputMode="none"
         autoComplete="off"
         autoCorrect={false}

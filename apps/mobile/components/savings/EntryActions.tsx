@@ -4,6 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useMe } from '@/hooks/useMe';
 import { useUndoEntry } from '@/hooks/useUndoEntry';
 import { useWriteGuard } from '@/hooks/useWriteGuard';
 import type { ShownEntry } from '@/lib/offline/history';
@@ -17,8 +18,9 @@ export function EntryActions({ goal, entry, onClose }: Props): ReactElement {
   const [undoing, setUndoing] = useState<ShownEntry | null>(null);
   const { save: undo, saving } = useUndoEntry();
   const guardByOwnPlan = useWriteGuard();
-  // A group follows its owner's plan, which only the API knows.
-  const guard = goal.relation === 'member' ? (write: () => void) => write() : guardByOwnPlan;
+  const isOurs = goal.owner_family_id === useMe().user.family_id;
+  // Another family's goal follows their plan, which only the API knows.
+  const guard = isOurs ? guardByOwnPlan : (write: () => void) => write();
 
   const fixAction: MenuAction = {
     label: 'Fix the amount',
