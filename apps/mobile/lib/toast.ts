@@ -1,10 +1,15 @@
 import { AccessibilityInfo } from 'react-native';
 import type FlashMessage from 'react-native-flash-message';
 import type { MessageOptions } from 'react-native-flash-message';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { size, space } from '@/constants/layout';
 import { haptics } from './haptics';
 
 const READING_MS = 4_000;
 const ACTING_MS = 10_000;
+const HOME_BAR = Math.max(initialWindowMetrics?.insets.bottom ?? 0, space.md);
+/** Just above the tab bar or a footer's button. */
+const LOW = { bottom: HOME_BAR + size.tabBar + space.lg };
 
 export type ToastAction = { label: string; onPress: () => void };
 export type Toast = MessageOptions & { type: 'info' | 'success' | 'danger'; action?: ToastAction };
@@ -24,6 +29,8 @@ function show(type: Toast['type'], message: string, action?: ToastAction): void 
     type,
     message,
     action,
+    // An offer to undo lingers, and at the top it would cover the picture as it comes clear.
+    ...(type === 'success' && action && { position: LOW }),
     duration: action || type === 'danger' ? ACTING_MS : READING_MS,
     onHide: () => {
       showing = null;
