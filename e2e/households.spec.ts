@@ -1,4 +1,4 @@
-import { addFamily, addPerson } from '../apps/api/src/testing/records';
+import { addFamily, addGoal, addPerson } from '../apps/api/src/testing/records';
 import {
   button,
   field,
@@ -62,6 +62,18 @@ test('a parent whose PIN is used up gets back in by e-mail', async ({ api, devic
   await button(page, 'Sign in again').click();
   await proveEmail(page, api, parent.email);
   await expect(page.getByRole('heading', { name: 'Choose a PIN' })).toBeVisible();
+});
+
+test('siblings take turns, and neither sees the other’s goals', async ({ api, device }) => {
+  const { kid, sibling } = await addFamily(api);
+  await addGoal(api, kid, { name: 'Guitar' });
+  const page = await device({ as: [kid, sibling] });
+  await expect(page.getByText('Guitar')).toBeVisible();
+  await tab(page, 'Me').click();
+  await button(page, /^Switch person/).click();
+  await button(page, /^Ben/).click();
+  await expect(page.getByText('Make your first goal')).toBeVisible();
+  await expect(page.getByText('Guitar')).toHaveCount(0);
 });
 
 test('a replaced tablet: the old one is signed out and the new one in', async ({
