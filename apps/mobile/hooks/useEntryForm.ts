@@ -48,7 +48,7 @@ export function useEntryForm(
 ): EntryFormState {
   const amount = target.fixing ? amountText(target.fixing.amount_cents) : '';
   const form = useForm({ resolver, defaultValues: { amount, note: '' } });
-  const [question, setQuestion] = useState<Question | null>(null);
+  const [asking, setAsking] = useState<EntryForm | 'leave' | null>(null);
   const confirmedCents = useRef(0);
   const record = useRecordEntry(target, (cents) => {
     onRecorded?.(cents);
@@ -61,17 +61,7 @@ export function useEntryForm(
     if (entry.amount <= LARGE_ENTRY_CENTS || entry.amount === confirmedCents.current) {
       return record(entry);
     }
-    setQuestion({
-      title: `Is ${formatCents(entry.amount)} right?`,
-      message: 'That’s a big amount, so we’re checking.',
-      yes: 'Yes, that’s right',
-      no: 'No, change it',
-      onYes: () => {
-        confirmedCents.current = entry.amount;
-        setQuestion(null);
-        void save(entry);
-      },
-    });
+    setAsking(entry);
   }
 
   const { save, saving } = useSave(check, {
@@ -86,20 +76,35 @@ export function useEntryForm(
     },
   });
 
-  function leave(): void {
-    if (question) setQuestion(null);
-    else if (form.getValues('note').trim() === '') onClose();
-    else {
+  function questionAbout(subject: EntryForm | 'leave'): Question {
+    if (subject === 'leave') {
       const [title, message] = ['Leave without saving?', 'Your note will be lost.'];
-      setQuestion({ title, message, yes: 'Leave', no: 'Keep going', onYes: onClose });
+      return { title, message, yes: 'Leave', no: 'Keep going', onYes: onClose };
     }
+    return {
+      title: `Is ${formatCents(subject.amount)} right?`,
+      message: 'That’s a big amount, so we’re checking.',
+      yes: 'Yes, that’s right',
+      no: 'No, change it',
+      onYes: () => {
+        confirmedCents.current = subject.amount;
+        setAsking(null);
+        void save(subject);
+      },
+    };
+  }
+
+  function leave(): void {
+    if (asking) setAsking(null);
+    else if (form.getValues('note').trim() === '') onClose();
+    else setAsking('leave');
   }
 
   return {
     form,
     saving,
-    question,
-    dismissQuestion: () => setQuestion(null),
+    question: asking && questionAbout(asking),
+    dismissQuestion: () => setAsking(null),
     submit: () => void form.handleSubmit(save)(),
     leave,
   };

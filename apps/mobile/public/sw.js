@@ -1,4 +1,4 @@
-/* global self, caches, BUILD */
+/* global BUILD */
 // Keeps the web app's files, so that it opens offline. The build puts `BUILD` at the top.
 
 const PREFIX = 'app.';

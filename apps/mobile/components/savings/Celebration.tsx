@@ -1,6 +1,6 @@
 import { formatCents } from '@ksg/core';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Coach } from '@/components/art/Coach';
 import { Button } from '@/components/Button';
@@ -23,6 +23,8 @@ import { EarnedBadge } from './EarnedBadge';
 
 /** Below this height Pip and part of the picture give way, so that the badge stays in view. */
 const SHORT_SCREEN = 760;
+/** The buttons appear where Save was, and must not take the second half of a double tap. */
+const DOUBLE_TAP_MS = 600;
 
 type Props = { goal: ShownGoal; fromStep?: number; doneLabel: string; onDone: () => void };
 
@@ -35,6 +37,12 @@ export function Celebration({ goal, fromStep, doneLabel, onDone }: Props): React
   const { save: undo, saving } = useUndoEntry();
   const { height } = useWindowDimensions();
   const short = height < SHORT_SCREEN;
+  const [justOpened, setJustOpened] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     haptics.success();
@@ -52,19 +60,7 @@ export function Celebration({ goal, fromStep, doneLabel, onDone }: Props): React
           />
         }
         contentStyle={styles.content}
-        footer={
-          <>
-            <Button label={doneLabel} onPress={onDone} />
-            {entry && (
-              <Button
-                variant="quiet"
-                label={`Undo ${formatCents(entry.amount_cents)}`}
-                loading={saving}
-                onPress={() => void undo(entry)}
-              />
-            )}
-          </>
-        }
+        footer={<Button label={doneLabel} disabled={justOpened} onPress={onDone} />}
       >
         <View style={styles.cheer}>
           {!short && <Coach mood="cheering" size={110} />}
@@ -91,6 +87,15 @@ export function Celebration({ goal, fromStep, doneLabel, onDone }: Props): React
           <Text variant="small" tone="secondary" center>
             Your last entry is waiting to be sent. Any badge comes with it.
           </Text>
+        )}
+        {entry && (
+          <Button
+            variant="quiet"
+            label={`Undo ${formatCents(entry.amount_cents)}`}
+            disabled={justOpened}
+            loading={saving}
+            onPress={() => void undo(entry)}
+          />
         )}
       </Screen>
       {!calm && <Confetti />}
