@@ -6,7 +6,7 @@ import {
   takeOutLimitMessage,
   type EntryForm,
 } from '@ksg/core';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
 import { amountText } from '@/lib/savings/amountText';
 import { toast } from '@/lib/toast';
@@ -49,16 +49,16 @@ export function useEntryForm(
   const amount = target.fixing ? amountText(target.fixing.amount_cents) : '';
   const form = useForm({ resolver, defaultValues: { amount, note: '' } });
   const [asking, setAsking] = useState<EntryForm | 'leave' | null>(null);
-  const confirmedCents = useRef(0);
+  const [confirmedCents, setConfirmedCents] = useState(0);
   const record = useRecordEntry(target, (cents) => {
     onRecorded?.(cents);
     onClose();
   });
 
-  async function check(entry: EntryForm): Promise<void> {
+  async function check(entry: EntryForm & { confirmed?: true }): Promise<void> {
     const message = objection(target, entry.amount);
     if (message) return form.setError('amount', { message });
-    if (entry.amount <= LARGE_ENTRY_CENTS || entry.amount === confirmedCents.current) {
+    if (entry.amount <= LARGE_ENTRY_CENTS || entry.confirmed || entry.amount === confirmedCents) {
       return record(entry);
     }
     setAsking(entry);
@@ -87,9 +87,9 @@ export function useEntryForm(
       yes: 'Yes, that’s right',
       no: 'No, change it',
       onYes: () => {
-        confirmedCents.current = subject.amount;
+        setConfirmedCents(subject.amount);
         setAsking(null);
-        void save(subject);
+        void save({ ...subject, confirmed: true });
       },
     };
   }

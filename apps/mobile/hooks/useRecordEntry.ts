@@ -7,11 +7,12 @@ import {
   type EntryForm,
   type EntryKind,
   type Goal,
+  type NewEntry,
 } from '@ksg/core';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { recordsApi, type EntryChange } from '@/lib/api/recordsApi';
-import { entriesIn } from '@/lib/offline/queued';
+import { recordsApi } from '@/lib/api/recordsApi';
+import { entriesIn, type Job } from '@/lib/offline/queued';
 import { KIND_WORDS } from '@/lib/savings/entryWords';
 import { toast } from '@/lib/toast';
 import { useCelebrate } from './useCelebrate';
@@ -44,38 +45,46 @@ export function useRecordEntry(
   const { save: undo } = useUndoEntry();
   const celebrate = useCelebrate();
 
-  async function send(change: EntryChange): Promise<void> {
-    // The API judges the change against its own totals, so those must catch up first.
-    if (entriesIn(queue.get().jobs, goal.id).length > 0) await sendNow();
-    await changeEntry(change).unwrap();
-  }
-
-  return async ({ amount: amount_cents, note }) => {
-    const occurred_at = instantOf(Date.now());
-    const entry = { client_id, goal_id: goal.id, kind, amount_cents, note, occurred_at };
-    if (fixing) {
-      await send({ url: `/contributions/${fixing.id}/fix`, data: { client_id, amount_cents } });
-    } else if (kind === 'take_out') {
-      await send({ url: '/contributions', data: entry });
-    } else {
-      await queue
-        .add({ type: 'entry', entry: { ...entry, kind }, goalName: goal.name, cancelled: false })
-        // A device that can store nothing can still record while it has a connection.
-        .catch(() => send({ url: '/contributions', data: entry }));
-    }
-
-    onRecorded(amount_cents);
-    const reaches =
-      goal.status === 'active' && goalAfter(target, amount_cents).status === 'reached';
+  function announce(entry: NewEntry): void {
+    const cents = entry.amount_cents;
+    const undoable = fixing ? undefined : entry;
+    onRecorded(cents);
+    const reaches = goal.status === 'active' && goalAfter(target, cents).status === 'reached';
     // A personal goal's celebration is the kid's, and waits for them.
     if (reaches && (goal.relation === 'owner' || goal.type === 'group')) {
       toast.hide();
-      celebrate(goal.id, goal.reveal_step, fixing ? undefined : entry);
+      celebrate(goal.id, goal.reveal_step, undoable);
     } else {
       toast.success(
-        KIND_WORDS[fixing ? 'fix' : kind].done(formatCents(amount_cents), goal.name),
-        fixing ? undefined : { label: 'Undo', onPress: () => void undo(entry) },
+        KIND_WORDS[fixing ? 'fix' : kind].done(formatCents(cents), goal.name),
+        undoable && { label: 'Undo', onPress: () => void undo(undoable) },
       );
     }
+  }
+
+  async function sendDirectly(entry: NewEntry): Promise<void> {
+    const { amount_cents } = entry;
+    // The API judges the change against its own totals, so those must catch up first.
+    if (entriesIn(queue.get().jobs, goal.id).length > 0) await sendNow();
+    await changeEntry(
+      fixing
+        ? { url: `/contributions/${fixing.id}/fix`, data: { client_id, amount_cents } }
+        : { url: '/contributions', data: entry },
+    ).unwrap();
+    announce(entry);
+  }
+
+  return ({ amount: amount_cents, note }) => {
+    const occurred_at = instantOf(Date.now());
+    const entry = { client_id, goal_id: goal.id, kind, amount_cents, note, occurred_at };
+    if (fixing || kind === 'take_out') return sendDirectly(entry);
+    const job: Job = {
+      type: 'entry',
+      entry: { ...entry, kind },
+      goalName: goal.name,
+      cancelled: false,
+    };
+    // A device that can store nothing can still record while it has a connection.
+    return queue.add(job, () => announce(entry)).catch(() => sendDirectly(entry));
   };
 }

@@ -1,4 +1,4 @@
-import type { EntryKind } from '@ksg/core';
+import { dayIn, type Day, type EntryKind, type Instant } from '@ksg/core';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Gift from 'lucide-react-native/icons/gift';
@@ -14,7 +14,7 @@ import type { Accent } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { moneyStyle } from '@/constants/typography';
 import type { ShownEntry } from '@/lib/offline/history';
-import { entryTitle, signedAmount, timeOfDay } from '@/lib/savings/entryWords';
+import { dayHeading, entryTitle, signedAmount, timeOfDay } from '@/lib/savings/entryWords';
 
 const LOOKS: Record<EntryKind, { icon: LucideIcon; tone?: Accent }> = {
   saving: { icon: PiggyBank, tone: 'green' },
@@ -25,8 +25,9 @@ const LOOKS: Record<EntryKind, { icon: LucideIcon; tone?: Accent }> = {
 type Props = {
   entry: ShownEntry;
   timeZone: string;
-  /** Given for the first row of each day. */
-  heading?: string;
+  today: Day;
+  /** When the row above happened. The first row of each day has a heading. */
+  timeAbove?: Instant;
   /** Whether it was undone by a fix. */
   replaced: boolean;
   onChoose: (entry: ShownEntry) => void;
@@ -35,19 +36,22 @@ type Props = {
 export const EntryRow = memo(function EntryRow({
   entry,
   timeZone,
-  heading,
+  today,
+  timeAbove,
   replaced,
   onChoose,
 }: Props): ReactElement {
+  const day = dayIn(Date.parse(entry.occurred_at), timeZone);
+  const startsDay = !timeAbove || dayIn(Date.parse(timeAbove), timeZone) !== day;
   const undone = entry.undone_at !== null;
   const { icon, tone } = LOOKS[entry.kind];
   const waiting = entry.waiting && !undone;
   const struck = undone && styles.struck;
   return (
     <View style={styles.item}>
-      {!!heading && (
+      {startsDay && (
         <Text heading variant="overline" style={styles.heading}>
-          {heading}
+          {dayHeading(day, today)}
         </Text>
       )}
       <Card

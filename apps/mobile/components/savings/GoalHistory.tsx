@@ -1,4 +1,4 @@
-import { dayIn, type Goal } from '@ksg/core';
+import type { Goal } from '@ksg/core';
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -9,7 +9,6 @@ import { useGoalHistory, type History } from '@/hooks/useGoalHistory';
 import { useTheme } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
 import type { ShownEntry } from '@/lib/offline/history';
-import { dayHeading } from '@/lib/savings/entryWords';
 import { EntryActions } from './EntryActions';
 import { EntryRow } from './EntryRow';
 
@@ -38,13 +37,6 @@ export function GoalHistory({
   const [refreshing, setRefreshing] = useState(false);
   const replacedIds = useMemo(() => new Set(entries.map((entry) => entry.replaces_id)), [entries]);
 
-  function headingAt(index: number): string | undefined {
-    const [day, dayAbove] = [entries[index], entries[index - 1]].map(
-      (entry) => entry && dayIn(Date.parse(entry.occurred_at), goal.time_zone),
-    );
-    return day && day !== dayAbove ? dayHeading(day, today) : undefined;
-  }
-
   async function refresh(): Promise<void> {
     setRefreshing(true);
     await onRefresh?.();
@@ -61,7 +53,8 @@ export function GoalHistory({
           <EntryRow
             entry={item}
             timeZone={goal.time_zone}
-            heading={headingAt(index)}
+            today={today}
+            timeAbove={entries[index - 1]?.occurred_at}
             replaced={replacedIds.has(item.id)}
             onChoose={setChosen}
           />

@@ -12,8 +12,11 @@ import {
 import { takingTurns } from './turns';
 
 export interface Queue extends Observable<QueueState> {
-  /** Resolves once the job is on disk. An entry or lesson that was added before is left alone. */
-  add: (job: Job) => Promise<void>;
+  /**
+   * Resolves once the job is on disk. An entry or lesson that was added before is left alone.
+   * `onAdded` runs in step with the change, so that a screen draws both at once.
+   */
+  add: (job: Job, onAdded?: () => void) => Promise<void>;
   /** Resolves to false if the entry has already left the queue. */
   setCancelled: (clientId: string, cancelled: boolean) => Promise<boolean>;
   /** Sends an entry to another goal instead. */
@@ -40,17 +43,18 @@ export function openQueue(disk: Disk, newId: string): Queue {
   const change = <Result>(task: (jobs: Queued[]) => Promise<Result>): Promise<Result> =>
     inTurn(() => loaded.then(() => task(state.get().jobs)));
 
-  async function append(jobs: Queued[], job: Job): Promise<void> {
+  async function append(jobs: Queued[], job: Job, onAdded?: () => void): Promise<void> {
     const place = { id: (await stored).id, position: await disk.appendJob(job) };
     added.add(keyOf(job));
     set({ jobs: [...jobs.filter((other) => keyOf(other) !== keyOf(job)), { ...job, place }] });
+    onAdded?.();
   }
 
   return {
     ...state,
-    add: (job) =>
+    add: (job, onAdded) =>
       change(async (jobs) => {
-        if (job.type === 'celebrated' || !added.has(keyOf(job))) await append(jobs, job);
+        if (job.type === 'celebrated' || !added.has(keyOf(job))) await append(jobs, job, onAdded);
       }),
     setCancelled: (clientId, cancelled) =>
       change(async (jobs) => {
