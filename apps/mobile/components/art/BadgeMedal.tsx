@@ -1,10 +1,11 @@
+import type { BadgeTier } from '@ksg/core';
 import type { ReactElement } from 'react';
 
 import { Drawing } from './Drawing';
-import { LOCKED_MEDAL, MEDALS, type MedalTier } from './rewardArt';
+import { LOCKED_MEDAL, MEDALS } from './rewardArt';
 
 interface BadgeMedalProps {
-  tier: MedalTier;
+  tier: BadgeTier;
   size: number;
   locked?: boolean;
 }

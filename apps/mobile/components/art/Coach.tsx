@@ -50,9 +50,11 @@ export function Coach({
   return (
     <View aria-hidden style={[{ width: size, height: size }, portrait && styles.portrait]}>
       <Animated.View style={[{ width, height: width, left }, pivot(MIDDLE, 112), motion.body]}>
-        <Animated.View style={[styles.layer, pivot(64, 104), motion.tail]}>
-          <Drawing art={TAIL} width={width} viewBox={VIEW_BOX} />
-        </Animated.View>
+        {!portrait && (
+          <Animated.View style={[styles.layer, pivot(64, 104), motion.tail]}>
+            <Drawing art={TAIL} width={width} viewBox={VIEW_BOX} />
+          </Animated.View>
+        )}
         <Drawing art={art} width={width} viewBox={VIEW_BOX} />
         <Animated.View style={[styles.layer, pivot(MIDDLE, EYE_LINE), motion.eyes]}>
           <Drawing art={POSES[mood].eyes} width={width} viewBox={VIEW_BOX} />

@@ -1,3 +1,5 @@
+import type { BadgeTier } from '@ksg/core';
+
 import * as c from './palette';
 import {
   type Art,
@@ -14,8 +16,6 @@ import {
   star,
   turn,
 } from './shapes';
-
-export type MedalTier = 'bronze' | 'silver' | 'gold';
 
 const RIBBON = 'M19 38 11 58 19 56 23 63 32 42Z';
 const TEETH = [0, 30, 60];
@@ -39,7 +39,7 @@ function medal(shade: string, base: string, tint: string, ribbon: string, emblem
 }
 
 // Each tier has its own emblem, so the three differ by more than colour.
-export const MEDALS: Record<MedalTier, Art> = {
+export const MEDALS: Record<BadgeTier, Art> = {
   bronze: medal(c.copperShade, c.copper, c.copperTint, c.teal, [
     fill(c.cream, 'M23.5 26H40.5C41 34 37 38 32 40.5C27 38 23 34 23.5 26Z'),
     line(c.brownShade, 2.5, 'M32 19Q32 15 34.5 14'),
