@@ -14,6 +14,7 @@ import { useRecordEntry, type EntryTarget } from './useRecordEntry';
 import { useSave } from './useSave';
 
 type Typed = { amount: string; note: string };
+type Checked = EntryForm & { confirmed?: true };
 
 /** Asked in place of the form, which keeps its values. */
 export interface Question {
@@ -55,7 +56,7 @@ export function useEntryForm(
     onClose();
   });
 
-  async function check(entry: EntryForm & { confirmed?: true }): Promise<void> {
+  async function check(entry: Checked): Promise<void> {
     const message = objection(target, entry.amount);
     if (message) return form.setError('amount', { message });
     if (entry.amount <= LARGE_ENTRY_CENTS || entry.confirmed || entry.amount === confirmedCents) {
@@ -64,7 +65,7 @@ export function useEntryForm(
     setAsking(entry);
   }
 
-  const { save, saving } = useSave(check, {
+  const { save, saving } = useSave<Checked, Typed>(check, {
     form,
     fields: { amount_cents: 'amount' },
     onFailure: ({ code }) => {

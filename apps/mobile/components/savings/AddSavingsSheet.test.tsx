@@ -90,14 +90,14 @@ test('coins and bills add up', async () => {
   await openSheet();
   await press(
     'Count my money',
-    /^Quarter/,
-    /^Quarter/,
-    /^5 dollar/,
-    /^Dime/,
+    /^quarter/,
+    /^quarter/,
+    /^five dollar/,
+    /^dime/,
     'Take the last one back',
   );
   expect(screen.getByLabelText('Amount').props.value).toBe('$5.50');
-  expect(screen.getByLabelText('Quarter, 2 counted')).toBeTruthy();
+  expect(screen.getByLabelText('quarter, 2 counted')).toBeTruthy();
 });
 
 test('over $100 asks first, and reaching the goal celebrates offline', async () => {

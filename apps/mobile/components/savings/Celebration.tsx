@@ -1,5 +1,6 @@
 import { formatCents } from '@ksg/core';
 import { LinearGradient } from 'expo-linear-gradient';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Coach } from '@/components/art/Coach';
@@ -91,6 +92,7 @@ export function Celebration({ goal, fromStep, doneLabel, onDone }: Props): React
         {entry && (
           <Button
             variant="quiet"
+            icon={Undo2}
             label={`Undo ${formatCents(entry.amount_cents)}`}
             disabled={justOpened}
             loading={saving}

@@ -2,7 +2,7 @@ import { MONEY_PIECES, type MoneyPiece as Piece } from '@ksg/core';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { MONEY_PIECE_NAMES, MoneyPiece } from '@/components/art/MoneyPiece';
+import { MoneyPiece } from '@/components/art/MoneyPiece';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -10,7 +10,8 @@ import { radius, size, space } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
 
 const PIECES = Object.keys(MONEY_PIECES) as Piece[];
-const ROWS = [PIECES.slice(0, 4), PIECES.slice(4)];
+const COINS = PIECES.filter((piece) => MONEY_PIECES[piece] < MONEY_PIECES.one);
+const BILLS = PIECES.filter((piece) => !COINS.includes(piece));
 
 type Props = { counted: Piece[]; onChange: (counted: Piece[]) => void };
 
@@ -21,14 +22,14 @@ export function CoinCounter({ counted, onChange }: Props): ReactElement {
   const width = Math.min(88, (page - 2 * space.gutter - 3 * space.sm) / 4 - space.sm);
   return (
     <View style={styles.counter}>
-      {ROWS.map((row) => (
+      {[COINS, BILLS].map((row) => (
         <View key={row[0]} style={styles.row}>
           {row.map((piece) => {
             const count = counted.filter((other) => other === piece).length;
             return (
               <Touchable
                 key={piece}
-                aria-label={`${MONEY_PIECE_NAMES[piece]}, ${count} counted`}
+                aria-label={`${piece}${row === BILLS ? ' dollar bill' : ''}, ${count} counted`}
                 onPress={() => onChange([...counted, piece])}
                 style={[styles.piece, count > 0 && styles.used]}
               >
