@@ -17,7 +17,7 @@ type Typed = { amount: string; note: string };
 type Checked = EntryForm & { confirmed?: true };
 
 /** Asked in place of the form, which keeps its values. */
-export interface Question {
+interface Question {
   title: string;
   message: string;
   yes: string;

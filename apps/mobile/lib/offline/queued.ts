@@ -1,6 +1,6 @@
 import type { Instant, NewEntry, QueuePlace } from '@ksg/core';
 
-export type QueuedEntryBody = Omit<Required<NewEntry>, 'queue'> & { kind: 'saving' | 'gift' };
+type QueuedEntryBody = Omit<Required<NewEntry>, 'queue'> & { kind: 'saving' | 'gift' };
 
 export interface FinishedLesson {
   lesson_id: string;
@@ -8,7 +8,7 @@ export interface FinishedLesson {
   occurred_at: Instant;
 }
 
-export interface EntryJob {
+interface EntryJob {
   type: 'entry';
   entry: QueuedEntryBody;
   /** Names the goal even after it is gone. */
