@@ -1,5 +1,5 @@
-import { install, runScript } from './setup.mjs';
+import { prepare } from './setup.mjs';
 
-await install();
-await runScript('scripts/build/index.ts');
+await prepare();
+// In this process, so that signals reach the server.
 await import(new URL('../dist/main.js', import.meta.url).href);

@@ -13,7 +13,7 @@ const require = createRequireForBundle(import.meta.url);`;
 export async function buildApi(): Promise<void> {
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { main: 'apps/api/src/main.ts' },
+    entryPoints: { main: 'apps/api/src/main.ts', demo: 'apps/api/src/demo/main.ts' },
     outdir: DIST,
     bundle: true,
     platform: 'node',

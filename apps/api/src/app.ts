@@ -1,4 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import type Joi from 'joi';
 
@@ -7,8 +7,24 @@ import type { Context } from './context';
 import { replyWithError } from './errorReply';
 import { notFound, slowDown } from './errors';
 import { FEATURES } from './features';
+import { describeRoutes } from './upkeep/openApi';
 
-const JSON_BODY_LIMIT = 64 * 1024;
+const SERVER: FastifyServerOptions = {
+  bodyLimit: 64 * 1024,
+  // Time enough to send a photo over a poor connection.
+  requestTimeout: 120_000,
+  frameworkErrors: replyWithError,
+  return503OnClosing: false,
+};
+
+// Fixed, since helmet works its headers out anew on each request. The web app's pages use helmet.
+const SAFE_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'cross-origin-resource-policy': 'same-origin',
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+};
 
 interface AppOptions extends Omit<Context, 'log'> {
   server?: FastifyServerOptions;
@@ -37,18 +53,24 @@ export async function buildApp({
   beforeRoutes,
   ...services
 }: AppOptions): Promise<{ app: FastifyInstance; ctx: Context }> {
-  const app = Fastify({ bodyLimit: JSON_BODY_LIMIT, frameworkErrors: replyWithError, ...server });
+  const app = Fastify({ ...SERVER, ...server });
   const ctx: Context = { ...services, log: app.log };
 
   readJsonWithJoi(app);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => Promise.reject(notFound()));
+  app.addHook('onRequest', (_, reply, done) => {
+    // Set on the raw reply, so that helmet and any route can replace them.
+    for (const [name, value] of Object.entries(SAFE_HEADERS)) reply.raw.setHeader(name, value);
+    done();
+  });
   guardRoutes(app, ctx);
   await app.register(rateLimit, {
     max: ctx.config.rateLimitPerMinute,
-    keyGenerator: (request) => request.caller?.id ?? request.ip,
+    keyGenerator: (request) => request.caller?.id ?? normalizeIP(request.ip),
     errorResponseBuilder: () => slowDown('That was a lot at once. Try again in a minute.'),
   });
+  await describeRoutes(app);
   await beforeRoutes?.(app, ctx);
 
   for (const feature of FEATURES) {

@@ -16,4 +16,6 @@ export interface Config {
   /** Where the contact form is mailed. */
   supportEmail: string;
   apple: AppleConfig | null;
+  /** Tells the app to offer the sample family. Only the demo sets it. */
+  isDemo?: true;
 }

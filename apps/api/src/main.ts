@@ -1,9 +1,3 @@
-import { readSettings } from './hosting/settings';
-import { start } from './hosting/start';
+import { exitWith, runCommand } from './hosting/commands';
 
-try {
-  await start(readSettings(process.env));
-} catch (error) {
-  console.error((error as Error).message);
-  process.exit(1);
-}
+await runCommand(process.argv.slice(2), process.env).catch(exitWith);

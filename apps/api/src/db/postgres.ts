@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, PostgresIntrospector, sql, type TableMetadata } from 'kysely';
 import pg from 'pg';
 
 import type { Database } from './database';
@@ -8,13 +8,27 @@ import type { Tables } from './tables';
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+/** The migrator needs only our tables' names. Kysely's own query fails while any schema is dropped. */
+function introspectOwnSchema(db: Kysely<unknown>): PostgresIntrospector {
+  async function getTables(): Promise<TableMetadata[]> {
+    const { rows } = await sql<{ name: string; schema: string }>`
+      select tablename as name, schemaname as schema from pg_tables where schemaname = current_schema()
+    `.execute(db);
+    return rows.map((table) => ({ ...table, isView: false, columns: [] }));
+  }
+  return Object.assign(new PostgresIntrospector(db), { getTables });
+}
+
 export function openPostgres(connectionString: string): Database {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000, keepAlive: true });
   // A dropped connection fails its own query and is replaced; unheard, it would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
-  const read = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const dialect = Object.assign(new PostgresDialect({ pool }), {
+    createIntrospector: introspectOwnSchema,
+  });
+  const read = new Kysely<Tables>({ dialect });
   return {
     engine: 'postgres',
     read,

@@ -1,5 +1,5 @@
-import { chmodSync, closeSync, mkdirSync, openSync } from 'node:fs';
-import { join } from 'node:path';
+import { chmodSync, closeSync, mkdirSync, openSync, readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
 
 import type { Database } from '../db/database';
 import { migrate } from '../db/migrate';
@@ -12,6 +12,9 @@ export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'kids-sav
 function openPrivateSqlite(dataDir: string): Database {
   const file = sqliteFileIn(dataDir);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // A folder that also holds other things keeps its own mode; our files are private either way.
+  if (readdirSync(dataDir).every((name) => name.startsWith(basename(file))))
+    chmodSync(dataDir, 0o700);
   // SQLite gives its log files the mode of the database.
   closeSync(openSync(file, 'a', 0o600));
   chmodSync(file, 0o600);

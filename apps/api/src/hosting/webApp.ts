@@ -38,6 +38,7 @@ export async function webApp(app: FastifyInstance, { root }: { root: string }): 
   await app.register(staticFiles, {
     root,
     serve: false,
+    suppressWarning: true,
     preCompressed: true,
     cacheControl: false,
     setHeaders: setCaching,

@@ -5,6 +5,7 @@ import { expiredAttemptsJob } from '../access/throttle';
 import type { Feature } from '../feature';
 import { outboxJob } from '../mail/outbox';
 import { route } from '../route';
+import { openApi } from './openApi';
 
 const health = route({
   method: 'GET',
@@ -13,11 +14,11 @@ const health = route({
   policy: 'public',
   handle: async ({ ctx }) => {
     await sql`select 1`.execute(ctx.db.read);
-    return { ok: true };
+    return { ok: true, demo: ctx.config.isDemo };
   },
 });
 
 export const upkeep: Feature = {
-  routes: [health],
+  routes: [health, openApi],
   jobs: [expiredSessionsJob, expiredAttemptsJob, outboxJob],
 };

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { DemoSignIn } from '@/components/demo/DemoSignIn';
 import { Initial } from '@/components/family/Initial';
 import { IconWell } from '@/components/IconWell';
 import { Row } from '@/components/Row';
@@ -50,6 +51,7 @@ export function People(): ReactElement {
         label="Add someone"
         onPress={() => router.push('/welcome')}
       />
+      <DemoSignIn />
       {locked && <EnterPinSheet parent={locked} onClose={() => setLocked(undefined)} />}
     </AuthScreen>
   );

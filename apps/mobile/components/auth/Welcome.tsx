@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { DemoSignIn } from '@/components/demo/DemoSignIn';
 import { SignedOutEntries } from '@/components/savings/SignedOutEntries';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -16,6 +17,7 @@ export function Welcome(): ReactElement {
   return (
     <Screen back={people.length > 0} backdrop={<GreenWash />} contentStyle={styles.page}>
       <SignedOutEntries />
+      <DemoSignIn />
       <WelcomeHero />
       <View style={styles.group}>
         <Text heading variant="title" center>
