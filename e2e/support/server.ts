@@ -17,14 +17,17 @@ function keepRunning(state: TestApi['state']): void {
   });
 }
 
-/** The real API on an empty database, serving the built web app on a free port. */
+/** Adds the built web app, listens on a free port and returns the origin. */
+export async function serveWebApp(app: TestApi['app']): Promise<string> {
+  await app.register(webApp, { root: fileURLToPath(new URL('../../dist/web', import.meta.url)) });
+  return app.listen({ host: '127.0.0.1', port: 0 });
+}
+
+/** The real API on an empty database. */
 export async function startServer(config?: Partial<Config>): Promise<Server> {
   const api = await startTestApi(config);
   keepRunning(api.state);
-  await api.app.register(webApp, {
-    root: fileURLToPath(new URL('../../dist/web', import.meta.url)),
-  });
-  const origin = await api.app.listen({ host: '127.0.0.1', port: 0 });
+  const origin = await serveWebApp(api.app);
   return {
     ...api,
     origin,

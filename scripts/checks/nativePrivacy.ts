@@ -12,7 +12,7 @@ import { scratchFolder } from './scratch';
 // Gradle and CocoaPods go on to download.
 
 const TRACKERS =
-  /analytics|admob|mobile-ads|services-ads|advertising|adjust|amplitude|applovin|appsflyer|appcenter|braze|bugsnag|crashlytics|datadog|expo-insights|expo-observe|fbsdk|facebook\.android|firebase|fullstory|logrocket|mixpanel|mlkit|code-scanner|newrelic|onesignal|posthog|@segment\/|sentry|smartlook|tracking-transparency|unity-ads/i;
+  /analytics|admob|mobile-ads|services-ads|advertising|adjust|amplitude|applovin|appsflyer|appcenter|braze|bugsnag|crashlytics|datadog|expo-insights|expo-observe|fbsdk|facebook\.android|firebase|fullstory|logrocket|mixpanel|mlkit|services-code-scanner|newrelic|onesignal|posthog|@segment\/|sentry|smartlook|tracking-transparency|unity-ads/i;
 
 /** Native libraries that are named in a build file, and what keeps each one out or asleep. */
 const HELD_BACK = [

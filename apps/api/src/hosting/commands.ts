@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { backUp, restore } from './backup';
 import { readSettings } from './settings';
 import { start } from './start';
@@ -20,7 +20,7 @@ the others in docs/hosting.md.`;
 export async function runCommand(args: string[], env: NodeJS.ProcessEnv): Promise<void> {
   const [command, name, ...extra] = args;
   if (command === '--help' || command === '-h') return console.log(USAGE);
-  if (command === '--version') return console.log(version);
+  if (command === '--version') return console.log(manifest.version);
 
   const settings = readSettings(env);
   if (!command) return start(settings);

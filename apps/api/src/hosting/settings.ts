@@ -20,7 +20,7 @@ export interface Settings {
   config: Config;
 }
 
-export const isLoopback = (host: string): boolean =>
+const isLoopback = (host: string): boolean =>
   ['localhost', '::1', '[::1]'].includes(host) || (isIPv4(host) && host.startsWith('127.'));
 
 const text = Joi.string().trim().empty('');

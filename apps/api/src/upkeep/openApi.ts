@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type Joi from 'joi';
 import joiToJson from 'joi-to-json';
 
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { route } from '../route';
 
 const TEXT = { type: 'string' };
@@ -51,7 +51,7 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
     transform: describeRoute,
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Kids Savings Goal', version },
+      info: { title: 'Kids Savings Goal', version: manifest.version },
       components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
     },
   });
