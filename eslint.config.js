@@ -40,7 +40,13 @@ const PORTAL = { regex: 'components/portal/', message: 'Only a parent’s screen
 const refuseImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/.expo', `${APP}/{ios,android}`, `${APP}/expo-env.d.ts`]),
+  globalIgnores([
+    '**/dist',
+    'test-results',
+    '**/.expo',
+    `${APP}/{ios,android}`,
+    `${APP}/expo-env.d.ts`,
+  ]),
   expo,
   {
     settings: {

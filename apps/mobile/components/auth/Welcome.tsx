@@ -17,7 +17,6 @@ export function Welcome(): ReactElement {
   return (
     <Screen back={people.length > 0} backdrop={<GreenWash />} contentStyle={styles.page}>
       <SignedOutEntries />
-      <DemoSignIn />
       <WelcomeHero />
       <View style={styles.group}>
         <Text heading variant="title" center>
@@ -30,6 +29,7 @@ export function Welcome(): ReactElement {
           Pick a goal, record what you put aside, and watch its photo appear.
         </Text>
       </View>
+      <DemoSignIn />
       <View style={styles.group}>
         <Button label="I'm a kid" onPress={() => router.push('/birth-year')} />
         <Button
