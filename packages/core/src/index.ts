@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './allowances';
 export * from './apiError';
 export * from './bands';
 export * from './calendar';
@@ -13,5 +14,8 @@ export * from './money';
 export * from './moneyPieces';
 export * from './plan';
 export * from './portal';
+export * from './privacy';
 export * from './progress';
+export * from './reports';
 export * from './streak';
+export * from './support';

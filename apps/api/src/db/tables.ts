@@ -1,3 +1,6 @@
+import type { SupportTables } from '../support/tables';
+import type { ReportTables } from '../reports/tables';
+import type { AllowanceTables } from '../allowances/tables';
 import type { AccessTables } from '../access/tables';
 import type { SignInTables } from '../auth/tables';
 import type { LedgerTables } from '../contributions/tables';
@@ -14,4 +17,7 @@ export interface Tables
     LedgerTables,
     LessonTables,
     PortalTables,
+    AllowanceTables,
+    ReportTables,
+    SupportTables,
     PrivacyTables {}

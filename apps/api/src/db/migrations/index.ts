@@ -5,6 +5,9 @@ import { createLedger } from './004-ledger';
 import { createLessons } from './005-lessons';
 import { createPortal } from './006-portal';
 import { createPrivacy } from './007-privacy';
+import { createAllowances } from './008-allowances';
+import { createReports } from './009-reports';
+import { createSupport } from './010-support';
 import type { Migration } from './columns';
 
 /** Run in the order of their names. A released migration never changes. */
@@ -16,4 +19,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '005-lessons': createLessons,
   '006-portal': createPortal,
   '007-privacy': createPrivacy,
+  '008-allowances': createAllowances,
+  '009-reports': createReports,
+  '010-support': createSupport,
 };

@@ -1,0 +1,3 @@
+import type { Migration } from './columns';
+
+export const createReports: Migration = async () => {};

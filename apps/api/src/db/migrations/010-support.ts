@@ -1,0 +1,3 @@
+import type { Migration } from './columns';
+
+export const createSupport: Migration = async () => {};
