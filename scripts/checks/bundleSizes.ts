@@ -23,6 +23,7 @@ function check(name: string, sizes: number[], mostKb: number): void {
 
 /** The gzipped size of each script that the page has fetched by the time it shows `text`. */
 async function scriptsUntil(page: Page, text: RegExp): Promise<number[]> {
+  await page.goto('/app/');
   await page.getByText(text).first().waitFor();
   const fetched = await page.evaluate(() =>
     performance.getEntriesByType('resource').map(({ name }) => name),
@@ -33,22 +34,43 @@ async function scriptsUntil(page: Page, text: RegExp): Promise<number[]> {
     .map((file) => gzipSync(readFileSync(file), { level: 9 }).length);
 }
 
+/** Stops long timers, so that screens loaded ahead are not counted on a slow machine. */
+async function withoutLateLoading(page: Page): Promise<Page> {
+  await page.addInitScript(`{
+    const start = setTimeout;
+    globalThis.setTimeout = (run, ms, ...rest) => (ms >= 1000 ? 0 : start(run, ms, ...rest));
+  }`);
+  return page;
+}
+
 await withApp(async ({ api, device }) => {
-  check('Welcome, gzipped', await scriptsUntil(await device(), /m a kid/), FIRST_SCREEN_KB);
+  check(
+    'Welcome, gzipped',
+    await scriptsUntil(await device({ path: null }), /m a kid/),
+    FIRST_SCREEN_KB,
+  );
   const { kid } = await addFamily(api);
   await addGoal(api, kid);
-  check('Home, gzipped', await scriptsUntil(await device({ as: kid }), /Bike/), FIRST_SCREEN_KB);
+  check(
+    'Home, gzipped',
+    await scriptsUntil(await withoutLateLoading(await device({ as: kid, path: null })), /Bike/),
+    FIRST_SCREEN_KB,
+  );
 });
 
 const exported = scratchFolder();
 // Hermes ships no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-await run('expo', ['export', '-p', 'ios', '-p', 'android', '--output-dir', exported, ...bytecode], {
+// As in a release build, debugging data goes to a source map that is not shipped.
+const output = ['--output-dir', exported, '--source-maps', ...bytecode];
+await run('expo', ['export', '-p', 'ios', '-p', 'android', ...output], {
   cwd: 'apps/mobile',
   env: EXPO_ENV,
 });
 for (const platform of ['ios', 'android']) {
-  const bundles = filesIn(join(exported, '_expo/static/js', platform));
+  const bundles = filesIn(join(exported, '_expo/static/js', platform)).filter(
+    (file) => !file.endsWith('.map'),
+  );
   check(
     `${platform} bundle`,
     bundles.map((file) => statSync(file).size),

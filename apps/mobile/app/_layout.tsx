@@ -6,12 +6,14 @@ import { OfflineHost } from '@/components/savings/OfflineHost';
 import { useSession } from '@/hooks/useSession';
 // Registers the erasing of photos at sign-out, even if no photo has been shown yet.
 import '@/lib/photos/photoStore';
+import { preloadScreens } from '@/lib/preloadScreens';
 import { restoreSession } from '@/lib/session/session';
 
 export default function RootLayout(): ReactElement {
   const { ready, current } = useSession();
   const role = current?.user.status === 'active' ? current.user.role : null;
   useEffect(() => void restoreSession(), []);
+  useEffect(() => (role ? preloadScreens(role) : undefined), [role]);
 
   return (
     <AppFrame ready={ready}>
