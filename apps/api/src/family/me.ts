@@ -1,9 +1,10 @@
-import { planStatusAt, type Me, type MeChanges } from '@ksg/core';
+import { dayIn, planStatusAt, type Me, type MeChanges } from '@ksg/core';
 
 import type { Person } from '../access/person';
 import { readUser } from '../auth/users';
 import type { Reader, Tx } from '../db/database';
 import { conflict } from '../errors';
+import { presentStats, readStats } from '../lessons/queries';
 
 export async function readMe(db: Reader, userId: string, now: number): Promise<Me> {
   const user = await readUser(db, userId, now);
@@ -12,11 +13,7 @@ export async function readMe(db: Reader, userId: string, now: number): Promise<M
     .select(['id', 'time_zone', 'trial_ends_at', 'plan_status', 'created_at'])
     .where('id', '=', user.family_id)
     .executeTakeFirst();
-  const stats = await db
-    .selectFrom('kid_stats')
-    .selectAll()
-    .where('kid_id', '=', userId)
-    .executeTakeFirst();
+  const stats = await readStats(db, userId);
   const badges = await db
     .selectFrom('badges')
     .selectAll()
@@ -26,7 +23,7 @@ export async function readMe(db: Reader, userId: string, now: number): Promise<M
   return {
     user,
     family: family ? { ...family, plan_status: planStatusAt(family, now) } : null,
-    stats: stats ?? null,
+    stats: stats ? presentStats(stats, dayIn(now, user.time_zone)) : null,
     badges,
   };
 }

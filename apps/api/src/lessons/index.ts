@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { routes } from './routes';
 
-export const lessons: Feature = { routes: [] };
+export const lessons: Feature = { routes };
