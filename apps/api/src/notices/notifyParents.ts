@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { instantOf } from '@ksg/core';
+import { instantOf, type NoticeKind } from '@ksg/core';
 
 import type { Tx } from '../db/database';
 import { precompile } from '../db/precompile';
-import type { NoticeKind } from './tables';
 
 interface NewNotice {
   about_id: string;

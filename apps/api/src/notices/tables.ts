@@ -1,6 +1,4 @@
-import type { Instant } from '@ksg/core';
-
-export type NoticeKind = 'saving' | 'reached' | 'group' | 'deletion';
+import type { Instant, NoticeKind } from '@ksg/core';
 
 export interface PortalTables {
   notices: {

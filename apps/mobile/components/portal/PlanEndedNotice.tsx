@@ -1,18 +1,14 @@
-import { planStatusAt } from '@ksg/core';
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
-import { useMe } from '@/hooks/useMe';
 
-export function PlanEndedNotice(): ReactElement | null {
-  const { family } = useMe();
-  const [openedAt] = useState(Date.now);
-  if (!family || planStatusAt(family, openedAt) !== 'expired') return null;
+type Props = Pick<ComponentProps<typeof Notice>, 'action'>;
+
+export function PlanEndedNotice({ action }: Props): ReactElement {
   return (
     <Notice
       title="Your free month has ended"
-      message="Everything is kept, but goals and savings can’t be added or changed for now."
-      action={{ label: 'See plan', onPress: () => router.push('/plan') }}
+      message="Everything is kept and lessons still work, but goals and savings can’t be added or changed."
+      action={action}
     />
   );
 }

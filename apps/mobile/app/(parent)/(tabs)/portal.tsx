@@ -8,13 +8,17 @@ import { PortalLinks } from '@/components/portal/PortalLinks';
 import { QueryState } from '@/components/QueryState';
 import { WaitingBanner } from '@/components/savings/WaitingBanner';
 import { Screen } from '@/components/Screen';
+import { useMe } from '@/hooks/useMe';
 import { useGetFamilyQuery } from '@/lib/api/familyApi';
 
 export default function PortalHome(): ReactElement {
   const family = useGetFamilyQuery();
+  const expired = useMe().family?.plan_status === 'expired';
   return (
     <Screen title="Family">
-      <PlanEndedNotice />
+      {expired && (
+        <PlanEndedNotice action={{ label: 'See plan', onPress: () => router.push('/plan') }} />
+      )}
       <WaitingBanner />
       <QueryState
         query={family}

@@ -1,0 +1,69 @@
+import { dayIn, formatDay, type Day, type NoticeKind, type ParentNotice } from '@ksg/core';
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserX from 'lucide-react-native/icons/user-x';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Tag } from '@/components/Tag';
+import type { Accent } from '@/constants/colors';
+import { useMe } from '@/hooks/useMe';
+import { useSave } from '@/hooks/useSave';
+import { useToday } from '@/hooks/useToday';
+import { noticesApi } from '@/lib/api/noticesApi';
+
+const LOOKS: Record<NoticeKind, { icon: LucideIcon; tone: Accent }> = {
+  saving: { icon: PiggyBank, tone: 'green' },
+  reached: { icon: Trophy, tone: 'orange' },
+  group: { icon: UsersRound, tone: 'violet' },
+  deletion: { icon: UserX, tone: 'amber' },
+};
+
+function byDay(notices: ParentNotice[], timeZone: string): [Day, ParentNotice[]][] {
+  const days = new Map<Day, ParentNotice[]>();
+  for (const notice of notices) {
+    const day = dayIn(Date.parse(notice.created_at), timeZone);
+    days.set(day, [...(days.get(day) ?? []), notice]);
+  }
+  return [...days];
+}
+
+export function NoticeList({ notices }: { notices: ParentNotice[] }): ReactElement {
+  const today = useToday();
+  const { time_zone } = useMe().user;
+  const [markRead] = noticesApi.useMarkNoticesReadMutation();
+  const unreadIds = notices.filter(({ read_at }) => !read_at).map(({ id }) => id);
+  const { save: markAll } = useSave(() => markRead(unreadIds).unwrap());
+
+  function open({ id, kind, goal_id, read_at }: ParentNotice): void {
+    if (!read_at) void markRead([id]);
+    if (kind === 'deletion') router.push('/account');
+    else if (goal_id) router.push(`/goal/${goal_id}`);
+  }
+
+  return (
+    <>
+      {unreadIds.length > 0 && (
+        <Button variant="secondary" label="Mark all as read" onPress={() => markAll()} />
+      )}
+      {byDay(notices, time_zone).map(([day, ofDay]) => (
+        <RowGroup key={day} title={day === today ? 'Today' : formatDay(day, today)}>
+          {ofDay.map((notice) => (
+            <Row
+              key={notice.id}
+              {...LOOKS[notice.kind]}
+              title={notice.text}
+              right={!notice.read_at && <Tag label="New" tone="green" />}
+              chevron={false}
+              onPress={() => open(notice)}
+            />
+          ))}
+        </RowGroup>
+      ))}
+    </>
+  );
+}
