@@ -6,9 +6,10 @@ import { Screen } from '@/components/Screen';
 import { planApi } from '@/lib/api/planApi';
 
 export default function PlanScreen(): ReactElement {
+  const query = planApi.useGetPlanQuery();
   return (
     <Screen back title="Plan">
-      <QueryState query={planApi.useGetPlanQuery()}>
+      <QueryState query={query}>
         {(plan) => (
           <>
             <PlanSummary plan={plan} />

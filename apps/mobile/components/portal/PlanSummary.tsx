@@ -32,9 +32,10 @@ export function PlanSummary({ plan }: { plan: PlanDetails }): ReactElement {
           Family plan
         </Text>
         <MoneyText cents={plan.price_cents} size={36} />
+        <Text variant="strong">a month, for the whole family</Text>
         <Text tone="secondary">
-          Goals, savings, gifts, allowances and promises for every child in your family. No ads, and
-          your kids never see a price.
+          Goals, savings, gifts, allowances and promises for every child. No ads, and your kids
+          never see a price.
         </Text>
       </Card>
     </>

@@ -7,10 +7,11 @@ import { Screen } from '@/components/Screen';
 import { noticesApi } from '@/lib/api/noticesApi';
 
 export default function NoticesTab(): ReactElement {
+  const query = noticesApi.useGetNoticesQuery();
   return (
     <Screen title="Notices">
       <QueryState
-        query={noticesApi.useGetNoticesQuery()}
+        query={query}
         empty={
           <EmptyState
             icon={Bell}
