@@ -2,6 +2,7 @@ const dark = {
   page: '#0A0A0A',
   card: '#111111',
   raised: '#1F1F23',
+  bubble: '#1F1F23',
   input: '#181818',
   outline: '#1C1C1C',
   /** The edge of something that can be tapped or typed in. */
@@ -29,6 +30,7 @@ const light: Colors = {
   page: '#F0F0F0',
   card: '#FFFFFF',
   raised: '#E8E8ED',
+  bubble: '#FFFFFF',
   input: '#E8E8ED',
   outline: '#C0C0C8',
   controlOutline: '#C0C0C8',

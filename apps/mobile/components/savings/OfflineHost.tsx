@@ -4,6 +4,7 @@ import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { AppState, Modal } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { useFreshGymProgress } from '@/hooks/useGymProgress';
 import { useMe } from '@/hooks/useMe';
 import { useRecords } from '@/hooks/useRecords';
 import { useUnseenCelebration } from '@/hooks/useUnseenCelebration';
@@ -33,7 +34,7 @@ export function OfflineHost(): ReactElement {
 
   return (
     <>
-      {user.role === 'kid' && <UnseenCelebration />}
+      {user.role === 'kid' && <KidUpdates />}
       {inAnotherTab && (
         <Modal aria-label="Open in another tab">
           <Screen>
@@ -50,7 +51,8 @@ export function OfflineHost(): ReactElement {
   );
 }
 
-function UnseenCelebration(): null {
+function KidUpdates(): null {
+  useFreshGymProgress();
   useUnseenCelebration();
   return null;
 }

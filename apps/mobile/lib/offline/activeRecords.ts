@@ -1,7 +1,8 @@
-import type { EntryReply, Goal, KidStats } from '@ksg/core';
+import type { CompletionReply, EntryReply, Goal } from '@ksg/core';
 import { randomUUID } from 'expo-crypto';
 import { baseApi, type Credentials } from '@/lib/api/baseApi';
 import { isApiFailure } from '@/lib/api/failure';
+import { lessonsApi } from '@/lib/api/lessonsApi';
 import { meApi } from '@/lib/api/meApi';
 import { getSession, onSignOut, saveCacheNow, watchSession } from '@/lib/session/session';
 import type { AppStore } from '@/lib/store/store';
@@ -11,13 +12,6 @@ import { diskFor } from './disk';
 import type { FinishedLesson, Queued } from './queued';
 import { openRecords, type Records } from './records';
 
-export interface LessonReply {
-  coins_earned: number;
-  stats: KidStats;
-}
-
-type LessonListener = (lesson: FinishedLesson, reply: LessonReply) => void;
-
 const { post } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     post: build.mutation<unknown, { url: string; data?: object }>({
@@ -26,7 +20,6 @@ const { post } = baseApi.injectEndpoints({
   }),
 }).endpoints;
 
-const lessonListeners = new Set<LessonListener>();
 const opened = new WeakMap<Credentials, Records>();
 let active: { store: AppStore; records: Records } | undefined;
 let closing: Promise<void> | undefined;
@@ -36,9 +29,13 @@ async function refreshAfter({ dispatch }: AppStore, job: Queued, reply: unknown)
     const mayHaveBadge = (reply as EntryReply).goal.status === 'reached';
     dispatch(baseApi.util.invalidateTags(mayHaveBadge ? ['GroupPeople', 'Me'] : ['GroupPeople']));
   } else if (job.type === 'lesson') {
-    const { stats } = reply as LessonReply;
+    const { stats, progress } = reply as CompletionReply;
     dispatch(meApi.util.updateQueryData('getMe', undefined, (me) => ({ ...me, stats })));
-    for (const listener of lessonListeners) listener(job.lesson, reply as LessonReply);
+    dispatch(
+      lessonsApi.util.upsertQueryEntries([
+        { endpointName: 'getGymProgress', arg: stats.kid_id, value: progress },
+      ]),
+    );
     await saveCacheNow();
     dispatch(baseApi.util.invalidateTags(['Me', 'Lessons', 'Assignments']));
   }
@@ -93,12 +90,6 @@ export const forgetGoal = async (id: string): Promise<void> => active?.records.c
 /** Resolves once the lesson is on disk, and rejects if it could not be written. */
 export async function queueLesson(lesson: FinishedLesson): Promise<void> {
   await active?.records.queue.add({ type: 'lesson', lesson });
-}
-
-/** The listener hears of a lesson that the API has, just before it leaves the queue. */
-export function onLessonSent(listener: LessonListener): () => void {
-  lessonListeners.add(listener);
-  return () => lessonListeners.delete(listener);
 }
 
 /** For a deleted account, whose entries can never be sent. */

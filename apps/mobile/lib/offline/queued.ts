@@ -1,11 +1,9 @@
-import type { Instant, NewEntry, QueuePlace } from '@ksg/core';
+import type { Finish, NewEntry, QueuePlace } from '@ksg/core';
 
 type QueuedEntryBody = Omit<Required<NewEntry>, 'queue'> & { kind: 'saving' | 'gift' };
 
-export interface FinishedLesson {
-  lesson_id: string;
+export interface FinishedLesson extends Finish {
   client_id: string;
-  occurred_at: Instant;
 }
 
 interface EntryJob {

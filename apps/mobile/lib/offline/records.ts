@@ -33,8 +33,8 @@ export interface Records {
 function requestFor(job: Queued): Parameters<Post> {
   if (job.type === 'celebrated') return [`/celebrations/${job.goalId}/seen`];
   if (job.type === 'lesson') {
-    const { lesson_id, ...completion } = job.lesson;
-    return [`/lessons/${lesson_id}/complete`, completion];
+    const { lesson_id, client_id, occurred_at } = job.lesson;
+    return [`/lessons/${lesson_id}/complete`, { client_id, occurred_at }];
   }
   const url = job.cancelled ? '/contributions/cancel' : '/contributions';
   return [url, { ...job.entry, queue: job.place }];

@@ -1,8 +1,10 @@
+import type { Outfit as CoachOutfit } from '@ksg/core';
+
 import * as c from '../palette';
 import { type Art, box, dot, fill, line, pair, ring, soft, star } from '../shapes';
 import { EYE_LINE, MIDDLE } from './body';
 
-export type CoachOutfit = 'none' | 'cap' | 'scarf' | 'glasses' | 'cape' | 'crown';
+export type { CoachOutfit };
 
 interface Outfit {
   back?: Art;

@@ -4,6 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
+import { CoachTip } from '@/components/lessons/CoachTip';
+import { KidStatsRow } from '@/components/lessons/KidStatsRow';
 import { QueryState } from '@/components/QueryState';
 import { AddSavingsSheet } from '@/components/savings/AddSavingsSheet';
 import { BadgeShelf } from '@/components/savings/BadgeShelf';
@@ -56,6 +58,7 @@ export function KidHome({ live }: { live: boolean }): ReactElement {
   return (
     <Screen
       title={`Hi, ${firstName(user.display_name)}`}
+      right={<KidStatsRow />}
       scroll={false}
       action={<ActionButton label="New goal" icon={Plus} onPress={() => startGoal()} />}
     >
@@ -73,9 +76,10 @@ export function KidHome({ live }: { live: boolean }): ReactElement {
             <WaitingBanner />
           </View>
         }
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <View style={styles.section}>
             <SteadyCard goal={item} live={live} onAdd={onAdd} />
+            {index === 0 && <CoachTip goal={item} />}
           </View>
         )}
         ListEmptyComponent={
