@@ -24,6 +24,8 @@ export interface AccessTables {
     time_zone: string;
     link_code: string | null;
     link_code_expires_at: Instant | null;
+    /** When the report job next looks at a kid; empty means at its next run. */
+    report_due_at: Generated<Instant>;
     created_at: Instant;
   };
   /** One row for each kid, made with the account. */

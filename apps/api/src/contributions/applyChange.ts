@@ -10,6 +10,7 @@ import {
 import type { VisibleGoal } from '../access/goalAccess';
 import type { Tx } from '../db/database';
 import { conflict } from '../errors';
+import { refreshReports } from '../reports/refreshReports';
 import { storeTotals, type AuthoredEntry } from './queries';
 import { settleGoal, type SettledGoal } from './settleGoal';
 
@@ -44,6 +45,8 @@ export async function applyChange(
     goal.queue_marks = JSON.stringify(advanceMark(marks, queue, !added));
   }
   await storeTotals(tx, goal);
+  const changed = added ?? undone;
+  if (changed) await refreshReports(tx, goal.owner_id, changed, now);
 
   const staysActive = goal.status === 'active' && statusByTotals(goal) === 'active';
   return staysActive ? { goal, badge: null } : settleGoal(tx, goal, now);

@@ -38,3 +38,10 @@ test('one tap signs in only the sample people', async () => {
   });
   await expect(signIn(user)).rejects.toThrow(/not_found/);
 });
+
+test('the sample parent has weekly reports with saves in them', async () => {
+  const { people, signIn } = await openDemo('2027-06-02T16:00:00Z');
+  const parent = await signIn(people[2]);
+  const { reports } = await parent(`/reports?kid_id=${people[0].id}`);
+  expect(reports.filter((report) => report.save_count > 0).length).toBeGreaterThanOrEqual(2);
+});

@@ -5,6 +5,7 @@ import { readUser } from '../auth/users';
 import type { Reader, Tx } from '../db/database';
 import { conflict } from '../errors';
 import { presentStats, readStats } from '../lessons/queries';
+import { rescheduleReports } from '../reports/queries';
 
 export async function readMe(db: Reader, userId: string, now: number): Promise<Me> {
   const user = await readUser(db, userId, now);
@@ -39,6 +40,7 @@ export async function changeMe(tx: Tx, caller: Person, changes: MeChanges): Prom
       .set({ time_zone })
       .where('id', '=', caller.family_id)
       .execute();
+    await rescheduleReports(tx, caller.family_id);
   }
   if (Object.keys(changes).length === 0) return;
   await tx.updateTable('users').set(changes).where('id', '=', caller.id).execute();

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@ksg/core';
 import { expect, test, vi } from 'vitest';
 
 import { queueMail } from '../mail/outbox';
@@ -65,4 +66,26 @@ test('racing for one job, they send each waiting mail once', async () => {
   await Promise.all(servers.map((server) => server.stop()));
   const sent = servers.flatMap((server) => server.output().match(/Subject: Letter \d+/g) ?? []);
   expect(sent.sort()).toEqual(subjects.sort());
+});
+
+test('racing for the weekly job, they make each report once', async () => {
+  const api = await useTestApi();
+  api.state.now = Date.now() - 30 * DAY_MS;
+  for (let family = 0; family < 20; family++) await addFamily(api);
+  const { read } = api.ctx.db;
+
+  const servers = await startTwo(api.database);
+  const waiting = read
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'kid')
+    .where('report_due_at', '=', '');
+  await vi.waitFor(async () => expect(await waiting.execute()).toEqual([]), 30_000);
+  await Promise.all(servers.map((server) => server.stop()));
+
+  const reports = await read.selectFrom('weekly_reports').select('week_start').execute();
+  const weeks = new Set(reports.map(({ week_start }) => week_start));
+  expect(weeks.size).toBeGreaterThanOrEqual(4);
+  expect(reports).toHaveLength(weeks.size * 40);
+  for (const server of servers) expect(server.output()).not.toContain('Job failed');
 });

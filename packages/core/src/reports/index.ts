@@ -1,1 +1,3 @@
-export {};
+export * from './reportWeeks';
+export * from './tally';
+export * from './types';

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  addDays,
+  instantOf,
+  openReportWeek,
+  reportDueAt,
+  reportWeekOf,
+  type Day,
+  type WeekTally,
+} from '@ksg/core';
+
+import type { Person } from '../access/person';
+import type { Context } from '../context';
+import type { Tx } from '../db/database';
+import { lastReportedWeek, lockKidReports } from './queries';
+import { findingsOf, reportedGoalIds, tallyGoal } from './tallies';
+
+async function addMissingReports(tx: Tx, kid: Person, openWeek: Day): Promise<void> {
+  const last = await lastReportedWeek(tx, kid.id);
+  const first = last ? addDays(last, 7) : reportWeekOf(Date.parse(kid.created_at), kid.time_zone);
+  if (first >= openWeek) return;
+
+  const goals: [string, Map<Day, WeekTally>][] = [];
+  for (const goalId of await reportedGoalIds(tx, kid, first)) {
+    goals.push([goalId, await tallyGoal(tx, kid, goalId, first)]);
+  }
+  for (let week = first; week < openWeek; week = addDays(week, 7)) {
+    const tallies = Object.fromEntries(goals.map(([goalId, weeks]) => [goalId, weeks.get(week)]));
+    await tx
+      .insertInto('weekly_reports')
+      .values({ id: randomUUID(), kid_id: kid.id, week_start: week, ...findingsOf(week, tallies) })
+      .execute();
+  }
+}
+
+async function catchUp(tx: Tx, kidId: string, now: number): Promise<void> {
+  const kid = await lockKidReports(tx, kidId);
+  if (!kid) return;
+  const openWeek = openReportWeek(now, kid.time_zone);
+  if (kid.status === 'active' && kid.family_id) await addMissingReports(tx, kid, openWeek);
+  await tx
+    .updateTable('users')
+    .set({ report_due_at: instantOf(reportDueAt(openWeek, kid.time_zone)) })
+    .where('id', '=', kidId)
+    .execute();
+}
+
+/** Makes every report that is due, however late. With none due it is one indexed read. */
+export async function makeDueReports({ db, clock }: Context): Promise<void> {
+  const now = clock();
+  const due = await db.read
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'kid')
+    .where('report_due_at', '<=', instantOf(now))
+    .execute();
+  // A transaction for each kid, so that saves get their turn in between.
+  for (const { id } of due) await db.write((tx) => catchUp(tx, id, now));
+}
