@@ -1,0 +1,1 @@
+export { WeeklyReports as default } from '@/components/portal/reports/WeeklyReports';
