@@ -4,6 +4,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
+import { GroupSummary } from '@/components/groups/GroupSummary';
 import { MoneyText } from '@/components/MoneyText';
 import { Notice } from '@/components/Notice';
 import { WaitingBanner } from '@/components/savings/WaitingBanner';
@@ -57,6 +58,7 @@ export function GoalOverview({ goal, live }: { goal: ShownGoal; live: boolean })
           {toGo > 0 && <Part label="To go" cents={toGo} tone="text" />}
         </View>
       </Card>
+      {goal.type === 'group' && <GroupSummary goal={goal} />}
       {active && <PlanCard goal={goal} />}
       {active && goal.plan && goal.total_cents > 0 && <PaceCard goal={goal} />}
     </View>

@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useSave } from '@/hooks/useSave';
+
+type Props = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  work: () => Promise<unknown>;
+  /** The control that raises the question. */
+  children: (ask: () => void) => ReactElement;
+};
+
+/** A change that shuts someone out, and so is confirmed first. */
+export function AskFirst({ work, children, ...words }: Props): ReactElement {
+  const [asking, setAsking] = useState(false);
+  const { save, saving } = useSave(async () => {
+    await work();
+    setAsking(false);
+  });
+  return (
+    <>
+      {children(() => setAsking(true))}
+      <ConfirmDialog
+        {...words}
+        danger
+        visible={asking}
+        loading={saving}
+        onConfirm={() => void save()}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}
