@@ -38,6 +38,7 @@ test('a grandparent in another time zone is let in, saves and leaves', async ({
   await expect(june.getByText('Tent')).toHaveCount(0);
 
   const dana = await device({ as: parent, path: '/groups' });
+  await expect(dana.getByText('Tent', { exact: true })).toBeVisible();
   await button(dana, /^June/).click();
   await button(dana, 'Let June in').click();
   await expect(button(dana, 'Let June in')).toBeHidden();
