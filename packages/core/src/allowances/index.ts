@@ -1,1 +1,3 @@
+export * from './schedule';
+export * from './schemas';
 export * from './types';
