@@ -10,7 +10,7 @@ test('a parent keeps a child’s account, downloads it, and then leaves', async 
   await addGoal(api, sibling, { name: 'Telescope' });
   const child = await device({ as: sibling, path: '/account' });
   await button(child, 'Delete my account').click();
-  await field(child, 'Type DELETE to confirm').fill('delete ');
+  await field(child, 'Type “DELETE” to confirm').fill('delete ');
   await button(child, 'Ask to delete').click();
   await expect(child.getByText(/It will be erased on .*Jun.* 9/)).toBeVisible();
   await child.close();
@@ -27,7 +27,7 @@ test('a parent keeps a child’s account, downloads it, and then leaves', async 
   await expect(page.getByText('Deleted with you: Ben')).toBeVisible();
   await expect(page.getByText('Unlinked: Ava')).toBeVisible();
   await expect(button(page, 'Delete for good')).toBeDisabled();
-  await field(page, 'Type DELETE to confirm').fill('DELETE');
+  await field(page, 'Type “DELETE” to confirm').fill('DELETE');
   await button(page, 'Delete for good').click();
   await expect(button(page, "I'm a kid")).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(parent.id);

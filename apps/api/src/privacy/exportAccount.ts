@@ -46,6 +46,8 @@ const entries: Section = (db, { id }) =>
       ]),
     )
     .orderBy('occurred_at')
+    .orderBy('revision')
+    .orderBy('id')
     .execute();
 
 /** Those sent to them, and those about them in their own family. Others may name another's child. */
@@ -83,6 +85,7 @@ export const EXPORTED: Partial<Record<keyof Tables, Section>> = {
       .selectAll('allowance_logs')
       .where('kid_id', '=', id)
       .execute(),
+  weekly_reports: rowsBy('weekly_reports', 'kid_id'),
   notices,
   deletion_requests: rowsBy('deletion_requests', 'user_id'),
   photos,

@@ -70,7 +70,7 @@ export function DeleteDialog({ account, isMe, onClose }: Props): ReactElement {
         />
       )}
       <Field
-        label={`Type ${DELETION_WORD} to confirm`}
+        label={`Type “${DELETION_WORD}” to confirm`}
         value={typed}
         onChangeText={setTyped}
         autoCapitalize="characters"
