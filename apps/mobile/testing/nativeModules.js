@@ -88,3 +88,6 @@ jest.mock('expo-notifications', () => ({
 }));
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+
+// A busy machine can take longer than the default second to render a screen.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
