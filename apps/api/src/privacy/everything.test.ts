@@ -36,6 +36,14 @@ async function addPaperwork(tx, kid, parent) {
     due_date: '2027-06-01',
     amount_cents: 500,
   });
+  await insert('weekly_reports', {
+    kid_id: kid.id,
+    week_start: '2027-05-24',
+    save_count: 0,
+    furthest_milestone: 0,
+    starters: '[]',
+    goal_tallies: '{}',
+  });
   await insert('promises', {
     ...owed,
     parent_id: parent.id,

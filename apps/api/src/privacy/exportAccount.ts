@@ -19,7 +19,7 @@ const rowsBy =
 const profile: Section = async (db, { id }) => {
   const users = await db.selectFrom('users').selectAll().where('id', '=', id).execute();
   // A link code would let whoever reads the file become the child's parent.
-  return users.map((user) => ({ ...user, link_code: undefined }));
+  return users.map((user) => ({ ...user, link_code: undefined, report_due_at: undefined }));
 };
 
 const photos: Section = async (db, { id }) => {
