@@ -14,7 +14,7 @@ const SECTIONS = {
   'For how long':
     'Records stay until you delete the goal or the account. A photo that no goal uses is removed after a day. A sign-in ends after 90 days without use.',
   'Download or delete':
-    'Open Account & Deletion to download your records or delete your account. A parent can do both for their child. When a child under 13 asks, their parents are told and it waits 7 days. Deletion is complete within 30 days, backups included. Amounts added to someone else’s goal stay, with no name or note.',
+    'Open Account & Deletion to download your records or delete your account. A parent can do both for their child. When a child under 13 asks, their parents are told and it waits 7 days. Deletion is complete within 30 days, backups included. Amounts added to someone else’s goal stay, with no name or note. Mail already sent, such as a message to support, is not erased.',
 };
 
 /** Open to people who are not signed in. */
