@@ -55,7 +55,7 @@ export function KidReports({ kid, onOpenWeek }: Props): ReactElement {
       </Text>
       <RowGroup>
         <Row icon={PiggyBank} tone="green" title={saves(open)} subtitle="Gifts aren’t counted" />
-        <Row icon={Flag} tone="violet" title={milestone(open)} subtitle="Across all their goals" />
+        <Row icon={Flag} tone="violet" title={milestone(open)} subtitle="Furthest on any goal" />
       </RowGroup>
       <RowGroup title="Conversation starters">
         {open.starters.map((starter) => (
