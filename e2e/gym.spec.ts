@@ -136,3 +136,29 @@ for (const [hand, press] of Object.entries(HANDS)) {
     }
   });
 }
+
+test('the browser reads aloud with a local voice, and never with a network one', async ({
+  api,
+  device,
+}) => {
+  const { sibling: kid } = await addFamily(api);
+  const [lesson] = LESSONS;
+  const page = await device({ as: kid, path: null });
+  await page.addInitScript(() => {
+    const voices = [{ voiceURI: 'network', lang: 'en-US', localService: false, default: true }];
+    const spoken = [];
+    Object.assign(speechSynthesis, {
+      getVoices: () => voices,
+      speak: ({ voice, text }) => spoken.push([voice.voiceURI, text]),
+    });
+    Object.assign(window, { voices, spoken, SpeechSynthesisUtterance: class {} });
+  });
+  await page.goto(`/app/lesson/${lesson.id}`);
+  await button(page, 'Read aloud').tap();
+  await expect(page.getByText('Pip can’t read aloud')).toBeVisible();
+  expect(await page.evaluate('spoken')).toEqual([]);
+
+  await page.evaluate(`voices.push({ voiceURI: 'local', lang: 'en-US', localService: true });
+    speechSynthesis.dispatchEvent(new Event('voiceschanged'))`);
+  await expect.poll(() => page.evaluate('spoken')).toContainEqual(['local', lesson.cards[0].say]);
+});

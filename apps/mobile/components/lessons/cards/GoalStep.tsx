@@ -33,7 +33,8 @@ export function GoalStep(props: CardProps<GoalCard>): ReactElement {
   const { tryOut, amounts_cents, after } = props.card;
   const today = useToday();
   const isKid = useMe().user.role === 'kid';
-  const own = useGoals().data?.find(
+  const goals = useGoals();
+  const own = goals.data?.find(
     (goal) => isKid && goal.status === 'active' && goal.type === 'personal',
   );
   const { name, total_cents, target_cents } = own ?? EXAMPLES[props.band];
@@ -69,7 +70,13 @@ export function GoalStep(props: CardProps<GoalCard>): ReactElement {
       reply={cents ? { text: after, mood: 'proud' } : undefined}
       done={cents > 0}
     >
-      <Card padding="row" tone="green" style={styles.card}>
+      {/* Unseen until it is known whose goal to show. */}
+      <Card
+        key={name}
+        padding="row"
+        tone="green"
+        style={[styles.card, isKid && goals.isLoading && styles.unseen]}
+      >
         <View style={styles.row}>
           <LessonPicture name={weekly && cents ? 'calendar' : 'flag'} size={48} />
           <View style={styles.words}>
@@ -106,6 +113,7 @@ export function GoalStep(props: CardProps<GoalCard>): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  unseen: { opacity: 0 },
   words: { flex: 1 },
   amounts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
 });

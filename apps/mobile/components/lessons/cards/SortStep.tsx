@@ -1,4 +1,6 @@
 import type { SortCard } from '@ksg/lessons';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -9,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { tint } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { motion } from '@/constants/motion';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { shuffled } from '@/lib/lessons/place';
 import { verdict, type Reply } from '../player/ReplyPanel';
 import { Step, useIsShort, type CardProps } from '../player/Step';
@@ -18,6 +20,7 @@ import { Pop } from '../Pop';
 const DROP_DISTANCE = 56;
 
 export function SortStep(props: CardProps<SortCard>): ReactElement {
+  const { colors } = useTheme();
   const styles = useStyles();
   const short = useIsShort();
   const { groups } = props.card;
@@ -80,6 +83,12 @@ export function SortStep(props: CardProps<SortCard>): ReactElement {
               {name}
             </Text>
             <View style={styles.pile}>
+              {sorted === 0 &&
+                (group === 0 ? (
+                  <ArrowLeft size={28} color={colors.violet} />
+                ) : (
+                  <ArrowRight size={28} color={colors.orange} />
+                ))}
               {items
                 .slice(0, sorted)
                 .filter((each) => each.group === group)

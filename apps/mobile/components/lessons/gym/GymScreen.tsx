@@ -52,7 +52,7 @@ export function GymScreen(): ReactElement {
             <Text heading variant="section">
               {lesson.title}
             </Text>
-            <Text variant="small">{`About 3 minutes · ${progress.done[lesson.id] ? 'Replay' : `${lesson.coins} coins`}`}</Text>
+            <Text variant="small">{`3 min · ${progress.done[lesson.id] ? 'Replay' : `${lesson.coins} coins`}`}</Text>
           </View>
         </View>
         <Button

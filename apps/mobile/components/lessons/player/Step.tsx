@@ -78,7 +78,9 @@ export function Step({
             <Text variant={above || (band === '6-9' && !short) ? 'lead' : 'body'}>{card.say}</Text>
           </CoachBubble>
         </View>
-        <Rise style={styles.play}>{children}</Rise>
+        <Rise style={[styles.play, !short && styles.roomy, spotlight && styles.centered]}>
+          {children}
+        </Rise>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: clearance }]}>
         <ReplyPanel reply={reply} withCoach={short} />
@@ -102,7 +104,10 @@ export function Step({
 const styles = StyleSheet.create({
   page: { ...pageColumn, flexGrow: 1, gap: space.md, paddingVertical: space.sm },
   words: { outlineWidth: 0, outlineStyle: 'solid' },
-  play: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+  // Not centered, so that nothing moves under a finger when a reply appears.
+  play: { flexGrow: 1, gap: space.md },
+  roomy: { paddingTop: space.lg },
+  centered: { justifyContent: 'center' },
   footer: { ...pageColumn, gap: space.sm },
   buttons: { flexDirection: 'row', gap: space.sm },
   main: { flex: 1 },
