@@ -39,7 +39,7 @@ test('only the first completion earns coins, and a replay counts for the streak'
 test('after a missed day the streak shows 0, then starts again, and the best is kept', async () => {
   const api = await useTestApi();
   const { kid } = await addFamily(api);
-  for (const _ of [1, 2]) {
+  for (let day = 0; day < 2; day++) {
     await finishLesson(kid, first.id);
     api.state.now += DAY_MS;
   }

@@ -35,7 +35,7 @@ const PLAY = {
     press('Check');
   },
   sort({ items, groups }) {
-    for (const _ of items) {
+    for (let left = items.length; left > 0; left--) {
       const { label, group } = items.find((item) =>
         screen.queryByLabelText(`${groups[0]}: ${item.label}`),
       );
@@ -66,7 +66,7 @@ test.each(LESSONS.map((lesson) => [lesson.id, lesson]))(
       sampleMe({ id }),
     );
     playCards(lesson.cards);
-    for (const _ of [1, 2, 3]) await answer(asked(lesson).right);
+    for (let left = 3; left > 0; left--) await answer(asked(lesson).right);
     expect(await screen.findByText(lesson.tryIt)).toBeTruthy();
     expect(screen.getByLabelText(`${lesson.coins} coins earned`)).toBeTruthy();
   },
@@ -84,7 +84,7 @@ test('a missed question is explained and comes back, and a preview records nothi
   press(missed.wrong[0].text);
   expect(screen.getByText(missed.wrong[0].why, { exact: false })).toBeTruthy();
   next();
-  for (const _ of [1, 2]) await answer(asked(lesson).right);
+  for (let left = 2; left > 0; left--) await answer(asked(lesson).right);
   expect(asked(lesson)).toBe(missed);
   await answer(missed.right);
   expect(screen.getByText('End of the preview')).toBeTruthy();
