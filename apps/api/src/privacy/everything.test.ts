@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { DAY_MS } from '@ksg/core';
 import { LESSONS } from '@ksg/lessons';
 import { expect, test } from 'vitest';
 
@@ -73,6 +74,8 @@ async function setUp() {
   const lesson = LESSONS.find(({ band }) => band === '14-18');
   await parent.post('/assignments', { kid_id: kid.id, lesson_ids: [lesson.id] });
   await kid.post(`/lessons/${lesson.id}/complete`, { client_id: randomUUID() });
+  api.state.now += 7 * DAY_MS;
+  await api.runJobs();
   const jpegs = { card_jpeg: PHOTO, full_jpeg: PHOTO };
   await api.ctx.db.write((tx) => storePhoto(tx, kid.id, jpegs, api.state.now));
   await api.ctx.db.write((tx) => addPaperwork(tx, kid, parent));
@@ -100,7 +103,13 @@ test('after a deletion nothing of the person is found, and the family’s record
   const { api, parent, sibling, kid, tent, traces } = await setUp();
   const before = (await sibling.get('/export')).body.records;
   expect(await tablesHolding(api, traces)).toEqual(
-    expect.arrayContaining(['goals', 'notices', 'lesson_completions', 'lesson_assignments']),
+    expect.arrayContaining([
+      'goals',
+      'notices',
+      'lesson_completions',
+      'lesson_assignments',
+      'weekly_reports',
+    ]),
   );
   await parent.post('/deletion', { user_id: kid.id });
   await api.runJobs();
