@@ -68,7 +68,7 @@ test('siblings take turns, and neither sees the other’s goals', async ({ api, 
   const { kid, sibling } = await addFamily(api);
   await addGoal(api, kid, { name: 'Guitar' });
   const page = await device({ as: [kid, sibling] });
-  await expect(page.getByText('Guitar')).toBeVisible();
+  await expect(page.getByText('Guitar', { exact: true })).toBeVisible();
   await tab(page, 'Me').click();
   await button(page, /^Switch person/).click();
   await button(page, /^Ben/).click();
