@@ -1,4 +1,5 @@
 import { DAY_MS } from '@ksg/core';
+import { LESSONS } from '@ksg/lessons';
 
 import { postEntry } from '../apps/api/src/testing/entries';
 import { addFamily, addGoal } from '../apps/api/src/testing/records';
@@ -6,7 +7,7 @@ import { addSavings, button } from './support/entrySheet';
 import { expect, test } from './support/test';
 
 const BLOCKED = 'Ask a grown-up to check the family plan.';
-const SELLING = /\$7\.31|purchase|subscri|free month|buy the family/i;
+const SELLING = /\$7\.31|restore purchase|test purchase|buy the family|see plan|your free month/i;
 
 test.use({ apiConfig: { familyPlanPriceCents: 731 } });
 
@@ -104,7 +105,8 @@ for (const plan_status of ['trial', 'expired'] as const) {
     const page = await device({ as: kid });
     const paths = ['home', 'shelf', 'me', 'waiting-entries', 'privacy', 'account', 'join', 'gym'];
     const ofGoal = ['goal/new', `goal/${id}`, `goal/${id}/edit`, `celebrate/${id}`];
-    for (const path of [...paths, ...ofGoal, 'plan']) {
+    const lesson = `lesson/${LESSONS.at(-1)?.id}`;
+    for (const path of [...paths, ...ofGoal, `goal/${id}/people`, lesson, 'plan']) {
       await page.goto(`/app/${path}`);
       await expect(page.getByRole('button').first()).toBeVisible();
       await page.waitForLoadState('networkidle');
