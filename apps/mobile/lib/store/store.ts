@@ -2,7 +2,6 @@ import {
   combineSlices,
   configureStore,
   type Store,
-  type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -13,7 +12,6 @@ export const rootReducer = combineSlices(baseApi);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Credentials, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Credentials, UnknownAction>;
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
 
 /** Each person has a store of their own, so a late reply cannot land in someone else's cache. */
