@@ -39,7 +39,7 @@ test('check 10: an assigned lesson makes the streak 4, earns coins and shows as 
   await expect(parents.getByText('Not done yet')).toBeVisible();
 
   const page = await device({ as: kid });
-  await button(page, '30 coins, 3-day streak').tap();
+  await button(page, '30 coins 3-day streak').tap();
   await expect(page.getByText('Assigned').first()).toBeVisible();
   await button(page, 'Start today’s lesson').tap();
   await playTeenLesson(page);
@@ -66,14 +66,14 @@ test('a lesson finished offline shows at once, and counts once', async ({
   await playTeenLesson(page);
   await button(page, 'Done').tap();
   await page.reload();
-  await expect(button(page, '20 coins, 1-day streak')).toBeVisible();
+  await expect(button(page, '20 coins 1-day streak')).toBeVisible();
   await expect(page.getByRole('button', { name: `${TEEN.title} Done` })).toBeAttached();
   expect((await kid.get('/me')).body.stats.coins).toBe(0);
 
   const sent = page.waitForResponse(/complete$/);
   await page.context().setOffline(false);
   expect((await (await sent).json()).stats).toMatchObject({ coins: 20, streak_days: 1 });
-  await expect(button(page, '20 coins, 1-day streak')).toBeVisible();
+  await expect(button(page, '20 coins 1-day streak')).toBeVisible();
 });
 
 const HANDS = {
@@ -96,9 +96,10 @@ const PLAY = {
     await expect(page.getByText('50 weeks')).toBeVisible();
   },
   async count(page, press) {
-    for (const label of ['Add a dime', 'Check']) await press(button(page, label));
+    for (const label of ['Add a dime, 10¢', 'Check']) await press(button(page, label));
     await expect(page.getByTestId('reply')).toContainText('We need 30¢. Add some more.');
-    for (const label of ['Add a dime', 'Add a dime', 'Check']) await press(button(page, label));
+    for (const label of ['Add a dime, 10¢', 'Add a dime, 10¢', 'Check'])
+      await press(button(page, label));
   },
   async grow(page, press) {
     await press(button(page, 'One year more'));

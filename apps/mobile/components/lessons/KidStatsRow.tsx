@@ -1,6 +1,7 @@
 import { streakOn } from '@ksg/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Flame } from '@/components/art/Flame';
 import { RewardCoin } from '@/components/art/RewardCoin';
 import { Text } from '@/components/Text';
@@ -17,19 +18,19 @@ export function KidStatsRow(): ReactElement {
   const { coins, streak } = useGymProgress();
   const days = streakOn(streak, useToday());
   return (
-    <Touchable
-      aria-label={`${countOf(coins, 'coin')}, ${days}-day streak`}
-      onPress={() => router.navigate('/gym')}
-      style={styles.row}
-    >
-      <RewardCoin size={22} />
-      <Text variant="strong" maxFontSizeMultiplier={1.3} style={styles.coins}>
-        {coins}
-      </Text>
-      <Flame size={22} lit={days > 0} />
-      <Text variant="strong" maxFontSizeMultiplier={1.3}>
-        {days}
-      </Text>
+    <Touchable onPress={() => router.navigate('/gym')} style={styles.row}>
+      <View role="img" aria-label={countOf(coins, 'coin')} style={styles.count}>
+        <RewardCoin size={22} />
+        <Text variant="strong" maxFontSizeMultiplier={1.3}>
+          {coins}
+        </Text>
+      </View>
+      <View role="img" aria-label={`${days}-day streak`} style={styles.count}>
+        <Flame size={22} lit={days > 0} />
+        <Text variant="strong" maxFontSizeMultiplier={1.3}>
+          {days}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -38,12 +39,12 @@ const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
+    gap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  coins: { marginRight: space.xs },
+  count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

@@ -74,7 +74,7 @@ export function CountStep(props: CardProps<CountCard>): ReactElement {
         {pieces.map((piece) => (
           <Touchable
             key={piece}
-            aria-label={`Add a ${MONEY_PIECE_NAMES[piece].toLowerCase()}`}
+            aria-label={`Add a ${MONEY_PIECE_NAMES[piece].toLowerCase()}, ${amount(MONEY_PIECES[piece])}`}
             disabled={done}
             onPress={() => setCounted((so) => [...so, piece])}
             style={styles.piece}

@@ -31,7 +31,7 @@ const PLAY = {
   goal: () => fireEvent.press(screen.getAllByRole('radio')[0]),
   count({ target_cents, pieces }) {
     for (const piece of piecesFor(target_cents, pieces))
-      press(`Add a ${MONEY_PIECE_NAMES[piece].toLowerCase()}`);
+      press(new RegExp(`Add a ${MONEY_PIECE_NAMES[piece].toLowerCase()},`));
     press('Check');
   },
   sort({ items, groups }) {
