@@ -1,5 +1,5 @@
 import { DAY_MS } from '@ksg/core';
-import { LESSONS } from '../packages/lessons/src';
+import { LESSONS } from '@ksg/lessons';
 
 import { finishLesson } from '../apps/api/src/testing/lessons';
 import { addFamily, addGoal } from '../apps/api/src/testing/records';

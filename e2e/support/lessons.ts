@@ -1,4 +1,4 @@
-import type { Card, Lesson } from '../../packages/lessons/src';
+import type { Card, Lesson } from '@ksg/lessons';
 import type { Page } from '@playwright/test';
 
 /** Makes the device remember that the kid left a lesson at this card. Past the last is the quiz. */
