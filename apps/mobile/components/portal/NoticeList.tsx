@@ -43,6 +43,7 @@ export function NoticeList({ notices }: { notices: ParentNotice[] }): ReactEleme
     if (!read_at) void markRead([id]);
     if (kind === 'deletion') router.push('/account');
     else if (goal_id) router.push(`/goal/${goal_id}`);
+    else if (kind === 'group') router.navigate('/groups');
   }
 
   return (
