@@ -9,7 +9,7 @@ async function queueTwoDollarsForBike(device, kid) {
   await page.getByLabel('Amount').fill('2');
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(page.getByRole('button', { name: /^Bike, \$2\.00 of/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Bike, \$2\.00 \// })).toBeVisible();
   return page;
 }
 
@@ -27,7 +27,7 @@ test('a queued entry reaches a goal that was archived on another device', async 
 
   await expect.poll(() => goalOf(kid, bike)).toMatchObject({ status: 'archived', own_cents: 200 });
   await page.goto('/app/shelf');
-  await expect(page.getByRole('button', { name: /^Bike, \$2\.00 of .*Archived/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Bike, \$2\.00 \/ .*Archived/ })).toBeVisible();
 });
 
 test('a queued entry outlives its deleted goal, and moves to another', async ({ api, device }) => {

@@ -44,12 +44,13 @@ export function GoalCard<Shown extends CardGoal>({
   const active = goal.status === 'active';
   const when =
     active && goal.plan && !compact ? `${planWords(goal.plan, cadence)} · ${date}` : date;
-  const saved = `${formatCents(goal.total_cents)} of ${formatCents(goal.target_cents)}`;
+  // The label repeats the visible words in order, so that voice control can find the card.
+  const saved = `${formatCents(goal.total_cents)} / ${formatCents(goal.target_cents)}`;
 
   return (
     <Card padding="none">
       <Touchable
-        aria-label={`${goal.name}, ${saved}, ${goal.percent}%, step ${goal.reveal_step} of 10. ${when}`}
+        aria-label={`${goal.name}, ${saved}, ${goal.percent}%, ${when}, step ${goal.reveal_step} of 10`}
         onPress={() => router.push(`/goal/${goal.id}`)}
         style={compact && styles.row}
       >
